@@ -1,0 +1,31 @@
+import type {
+  Archetype,
+  Catalogue,
+  Exercise,
+  RecoveryItem,
+  WarmUpMove,
+} from '@/domain/catalogue/types';
+
+import archetypes from './archetypes.json';
+import exercises from './exercises.json';
+import recovery from './recovery.json';
+import warmUps from './warm-ups.json';
+
+function finder<Item extends { id: string }>(items: readonly Item[], noun: string) {
+  const byId = new Map(items.map((item) => [item.id, item]));
+  return (id: string): Item => {
+    const item = byId.get(id);
+    if (!item) throw new Error(`Unknown ${noun}: ${id}`);
+    return item;
+  };
+}
+
+/** The bundled content. The tests validate it, so a launch does not have to. */
+export const catalogue: Catalogue = {
+  exercises: exercises as Exercise[],
+  archetypes: archetypes as Archetype[],
+  warmUps: warmUps as WarmUpMove[],
+  recovery: recovery as RecoveryItem[],
+  exercise: finder(exercises as Exercise[], 'exercise'),
+  archetype: finder(archetypes as Archetype[], 'archetype'),
+};

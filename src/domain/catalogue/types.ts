@@ -1,0 +1,86 @@
+import type { Equipment } from './equipment';
+import type { Area, Level, Muscle, Pattern, Stress } from './vocabulary';
+
+export type RepRange = [low: number, high: number];
+
+/** What the safety filter needs to know of anything that the app may ask a body to do. */
+export interface Movement {
+  id: string;
+  /** All of it is needed. Only a floor and a wall are assumed. */
+  equipment: Equipment[];
+  pattern?: Pattern;
+  /** Other patterns inside the movement: a thruster is a squat and also an overhead press. */
+  alsoPatterns: Pattern[];
+  stress: Stress[];
+  /** Areas that the movement works on or presses into, beyond what its patterns and tags say. */
+  alsoAreas: Area[];
+  /** The least experience it is given to. */
+  level?: Level;
+}
+
+/** What carries the load. `dumbbellPair` loads read "each"; `machine` covers stacks and sleds. */
+export type Implement =
+  'bodyweight' | 'band' | 'barbell' | 'dumbbell' | 'dumbbellPair' | 'kettlebell' | 'machine';
+
+export interface Exercise extends Movement {
+  name: string;
+  /** Weight 1 is direct work, 0.5 a helper. The first entry is the main target. */
+  muscles: { muscle: Muscle; weight: number }[];
+  pattern: Pattern;
+  level: Level;
+  implement: Implement;
+  isBarbell: boolean;
+  measure: 'reps' | 'seconds';
+  /** Every count that suits the exercise; an archetype picks its own window inside it. */
+  repRange: RepRange;
+  /** In kg; 0 without an external load. */
+  loadStep: number;
+  perSide: boolean;
+  /** 1: a coach's first choice for its pattern and equipment. 2: a good variant. 3: a last resort. */
+  tier: 1 | 2 | 3;
+  easierId: string | null;
+  harderId: string | null;
+  cues: string[];
+}
+
+export interface Archetype {
+  id: string;
+  name: string;
+  /** A sentence or two for the goal card. */
+  summary: string;
+  keywords: string[];
+  /** Sums to 1, counted as weighted sets, helpers included. */
+  muscleShare: Partial<Record<Muscle, number>>;
+  /** Most wanted first. */
+  preferredPatterns: Pattern[];
+  /** The lifts that define the goal, most important first. */
+  signatureExerciseIds: string[];
+  /** Shapes reps and rest. */
+  style: 'strength' | 'power' | 'balanced' | 'muscle' | 'gentle';
+}
+
+export interface WarmUpMove extends Movement {
+  name: string;
+  /** The muscles it readies. */
+  readies: Muscle[];
+  cue: string;
+}
+
+export interface RecoveryItem extends Movement {
+  title: string;
+  category: 'walk' | 'mobility' | 'foamRolling' | 'breathing' | 'sleep';
+  steps: string[];
+  minutes: number;
+  why: string;
+}
+
+export interface Catalogue {
+  exercises: readonly Exercise[];
+  archetypes: readonly Archetype[];
+  warmUps: readonly WarmUpMove[];
+  recovery: readonly RecoveryItem[];
+  /** Throws on an unknown id. */
+  exercise(id: string): Exercise;
+  /** Throws on an unknown id. */
+  archetype(id: string): Archetype;
+}

@@ -1,0 +1,7 @@
+export const sumOf = <Item>(items: readonly Item[], value: (item: Item) => number): number =>
+  items.reduce((total, item) => total + value(item), 0);
+
+export const unique = <Item>(items: readonly Item[]): Item[] => [...new Set(items)];
+
+export const sameMembers = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
+  a.every((item) => b.includes(item)) && b.every((item) => a.includes(item));

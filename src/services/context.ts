@@ -1,0 +1,11 @@
+import { nanoid } from 'nanoid/non-secure';
+
+import { catalogue } from '@/data/seed';
+import { localDateOf } from '@/domain/calendar/dates';
+import type { Context } from '@/domain/training/types';
+
+/** The clock, ids and catalogue that rules take as an argument. Record ids guard no secret. */
+export function contextNow(): Context {
+  const now = new Date();
+  return { catalogue, now: now.toISOString(), today: localDateOf(now), newId: () => nanoid(12) };
+}
