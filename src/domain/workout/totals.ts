@@ -1,0 +1,33 @@
+import { secondsBetween } from '@/domain/calendar/dates';
+import type { Catalogue, Exercise } from '@/domain/catalogue/types';
+import { sumOf } from '@/domain/common/lists';
+import { isLogged } from '@/domain/training/sessions';
+import type { PlannedSet, Session } from '@/domain/training/types';
+
+export interface Totals {
+  volumeKg: number;
+  sets: number;
+  seconds: number;
+}
+
+/** Load times reps, counting both dumbbells and both sides. A hold has no volume. */
+export function setVolumeKg({ actualLoad, actualReps }: PlannedSet, exercise: Exercise): number {
+  if (exercise.measure === 'seconds') return 0;
+  const weights = exercise.implement === 'dumbbellPair' ? 2 : 1;
+  const sides = exercise.perSide ? 2 : 1;
+  return (actualLoad ?? 0) * weights * (actualReps ?? 0) * sides;
+}
+
+/** The time runs to the last logged set, so a workout left open does not count its idle hours. */
+export function sessionTotals(session: Session, catalogue: Catalogue): Totals {
+  const logged = session.items.filter(isLogged);
+  const { startedAt } = session;
+  const elapsed = logged.map(({ completedAt }) =>
+    startedAt && completedAt ? secondsBetween(startedAt, completedAt) : 0,
+  );
+  return {
+    volumeKg: sumOf(logged, (set) => setVolumeKg(set, catalogue.exercise(set.exerciseId))),
+    sets: logged.length,
+    seconds: Math.round(Math.max(0, ...elapsed)),
+  };
+}
