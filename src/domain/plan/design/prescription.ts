@@ -1,0 +1,66 @@
+import type { Archetype, Exercise, RepRange } from '@/domain/catalogue/types';
+import { KIND_OF_PATTERN, LEVELS, type Level } from '@/domain/catalogue/vocabulary';
+import type { Slot } from '@/domain/training/types';
+
+export type Prescription = Pick<Slot, 'repRange' | 'restSec'>;
+
+const HEAVY: RepRange = [3, 6];
+const FIRM: RepRange = [5, 8];
+const MODERATE: RepRange = [8, 12];
+const LIGHT: RepRange = [10, 15];
+
+/** A loaded compound set of this many reps or fewer needs a long rest. */
+const HEAVY_REPS = 6;
+
+export const isLoadedCompound = (exercise: Exercise): boolean =>
+  KIND_OF_PATTERN[exercise.pattern] === 'compound' && exercise.loadStep > 0;
+
+/** Slides a window into an exercise's range, keeping its width where it can. */
+function slideInto([low, high]: RepRange, [least, most]: RepRange): RepRange {
+  const start = Math.max(least, Math.min(low, most - (high - low)));
+  return [start, Math.min(most, start + high - low)];
+}
+
+function wantedWindow(exercise: Exercise, archetype: Archetype, experience: Level): RepRange {
+  const [least] = exercise.repRange;
+  // Without a load to adjust, the count is what suits an exercise to a stronger person.
+  const levelsAhead = Math.max(0, LEVELS.indexOf(experience) - LEVELS.indexOf(exercise.level));
+  if (exercise.measure === 'seconds')
+    return [least + 5 * levelsAhead, least + 5 * levelsAhead + 15];
+  if (exercise.pattern === 'jump') return [least, least + 3];
+  if (exercise.loadStep === 0) return [least + 2 * levelsAhead, least + 2 * levelsAhead + 4];
+  if (!isLoadedCompound(exercise)) return LIGHT;
+
+  if (!exercise.isBarbell || !archetype.signatureExerciseIds.includes(exercise.id)) return MODERATE;
+  if (archetype.style === 'strength' || archetype.style === 'power')
+    return experience === 'new' ? FIRM : HEAVY;
+  return archetype.style === 'balanced' && experience === 'experienced' ? FIRM : MODERATE;
+}
+
+function restFor(exercise: Exercise, [low, high]: RepRange, sessionMinutes: number): number {
+  if (KIND_OF_PATTERN[exercise.pattern] !== 'compound') return sessionMinutes >= 60 ? 90 : 60;
+  const loaded = exercise.loadStep > 0;
+  if (loaded && low <= HEAVY_REPS) return high <= HEAVY_REPS && sessionMinutes >= 60 ? 180 : 150;
+  if (sessionMinutes < 30) return 60;
+  if (!loaded && !exercise.stress.includes('hanging')) return sessionMinutes >= 45 ? 90 : 60;
+  return sessionMinutes >= (exercise.isBarbell ? 45 : 60) ? 120 : 90;
+}
+
+/** The rep window and rest of an exercise. The window is narrow, so that its top can be reached. */
+export function prescriptionFor(
+  exercise: Exercise,
+  archetype: Archetype,
+  experience: Level,
+  sessionMinutes: number,
+): Prescription {
+  const repRange = slideInto(wantedWindow(exercise, archetype, experience), exercise.repRange);
+  return { repRange, restSec: restFor(exercise, repRange, sessionMinutes) };
+}
+
+/** A target after some weeks: one rep or five seconds more each week, up to `top`. */
+export const rampedReps = (
+  exercise: Exercise,
+  from: number,
+  weeksOn: number,
+  top: number,
+): number => Math.min(top, from + weeksOn * (exercise.measure === 'seconds' ? 5 : 1));
