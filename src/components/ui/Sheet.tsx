@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, COLUMN_WIDTH, palettes, radius, space, type GroundName } from '@/theme';
+
+import { Button, IconButton } from './Button';
+import { Ground } from './ground';
+import { Txt } from './Txt';
+
+interface Props {
+  visible: boolean;
+  /** The close button, the backdrop, Android's back and Escape. */
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  ground?: GroundName;
+  children?: ReactNode;
+}
+
+/**
+ * iOS shows one modal at a time: to go from one sheet to another, change the content of the same
+ * Sheet, or render the second among the children of the first.
+ */
+export function Sheet({ visible, onClose, title, footer, ground = 'light', children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <Ground value={ground}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
+          />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              { backgroundColor: palettes[ground].ground, borderColor: palettes[ground].border },
+              { paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={styles.head}>
+              <Txt variant="heading" style={styles.title}>
+                {title}
+              </Txt>
+              <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+            </View>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </Ground>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'footer' | 'children'> {
+  message: string;
+  confirm: string;
+  cancel?: string;
+  danger?: boolean;
+  onConfirm: () => void;
+}
+
+/** A question with a yes and a way out. */
+export function ConfirmSheet({
+  message,
+  confirm,
+  cancel = 'Cancel',
+  danger,
+  onConfirm,
+  ...sheet
+}: ConfirmProps) {
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          <Button title={confirm} kind={danger ? 'danger' : 'primary'} onPress={onConfirm} />
+          <Button title={cancel} kind="secondary" onPress={sheet.onClose} />
+        </>
+      }
+    >
+      <Txt tone="muted">{message}</Txt>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flexGrow: 1 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingTop: space.md,
+  },
+  title: { flex: 1 },
+  content: { padding: space.lg, paddingTop: space.xs, gap: space.md },
+  footer: { padding: space.lg, paddingTop: space.xs, gap: space.sm },
+});
