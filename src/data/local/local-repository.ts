@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { nanoid } from 'nanoid/non-secure';
+
+import type { Repository } from '@/data/repositories/types';
+import { unique } from '@/domain/common/lists';
+
+import { encode, encodePacked } from './codec';
+import { blockEntries, entriesOf, rootFor, type Entry } from './entries';
+import { isOurs, isPortable, placesOn, ROOT_KEY, shelfKey, shelfOf } from './keys';
+import { keepAside, readRecord } from './records';
+import { blockRecordSchema, chatSchema, digestSchema, rootSchema, type Root } from './schemas';
+
+const newShelf = () => nanoid(8);
+
+export const emptyRoot = (): Root => ({ shelf: newShelf(), archived: 0, training: null });
+
+// One key at a time: multiSet is atomic on Android only.
+async function writeEach(entries: Iterable<Entry>) {
+  for (const [key, text] of entries) await AsyncStorage.setItem(key, text);
+}
+
+async function removeWhere(unwanted: (key: string) => boolean) {
+  const keys = (await AsyncStorage.getAllKeys()).filter(unwanted);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+const removeShelvesBut = (shelf: string | null) =>
+  removeWhere((key) => shelfOf(key) !== undefined && shelfOf(key) !== shelf);
+
+const readRoot = () => readRecord(ROOT_KEY, rootSchema);
+const writeRoot = (root: Root) => AsyncStorage.setItem(ROOT_KEY, encode(root));
+
+export const localRepository: Repository = {
+  readRoot,
+  writeRoot,
+  readBlock: (shelf, index) => readRecord(shelfKey(shelf, 'block', index), blockRecordSchema),
+  readDigest: (shelf, index) => readRecord(shelfKey(shelf, 'digest', index), digestSchema),
+  writeBlock: (shelf, index, record) => writeEach(blockEntries(shelf, index, record)),
+  countChatPages: async (shelf) => placesOn(await AsyncStorage.getAllKeys(), shelf, 'chat'),
+  readChatPage: (shelf, index) => readRecord(shelfKey(shelf, 'chat', index), chatSchema),
+  writeChatPage: (shelf, index, messages) =>
+    AsyncStorage.setItem(shelfKey(shelf, 'chat', index), encodePacked(messages)),
+
+  async replaceAll(data) {
+    const old = await readRoot();
+    if (old.kind === 'unreadable') await keepAside(ROOT_KEY);
+    // Frees the room that an interrupted restore took.
+    else await removeShelvesBut(old.kind === 'found' ? old.value.shelf : null);
+
+    const shelf = newShelf();
+    try {
+      await writeEach(entriesOf(shelf, data));
+    } catch (error) {
+      await removeWhere((key) => shelfOf(key) === shelf);
+      throw error;
+    }
+    // The restore has happened. Keys that cannot be removed now go with the next one.
+    await removeShelvesBut(shelf).catch(() => undefined);
+    return rootFor(shelf, data);
+  },
+
+  async startAgain() {
+    const keys = await AsyncStorage.getAllKeys();
+    // There is more than one shelf only after an interrupted restore.
+    const [fullest] = unique(keys.flatMap((key) => shelfOf(key) ?? []))
+      .map((shelf): Root => ({ shelf, archived: placesOn(keys, shelf, 'block'), training: null }))
+      .sort((a, b) => b.archived - a.archived);
+    const root = fullest ?? emptyRoot();
+    await keepAside(ROOT_KEY);
+    await writeRoot(root);
+    return root;
+  },
+
+  async rawRecords() {
+    const keys = (await AsyncStorage.getAllKeys()).filter(isPortable);
+    const texts = keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)]);
+    return Object.fromEntries(await Promise.all(texts));
+  },
+
+  async wipe() {
+    // The root goes last, so that an interrupted wipe never looks finished.
+    await removeWhere((key) => isOurs(key) && key !== ROOT_KEY);
+    await AsyncStorage.removeItem(ROOT_KEY);
+  },
+};

@@ -1,0 +1,84 @@
+import { create } from 'zustand';
+
+import { CHAT_PAGE_SIZE } from '@/data/local/entries';
+import { dropSaves, inOrder, save, storageHealth } from '@/data/local/save-queue';
+import type { ChatMessage } from '@/data/local/schemas';
+import { repository } from '@/data/repositories';
+
+import { useTrainingStore } from './training';
+
+export type { ChatMessage };
+
+// The chat is stored in pages. Opening it reads the last two and a message rewrites the last one,
+// so neither grows with the years.
+
+interface ChatState {
+  loaded: boolean;
+  /** Oldest first. */
+  messages: ChatMessage[];
+  /** The first page that has been read. Above 0, `loadEarlierChat` has more to give. */
+  firstPage: number;
+  /** The newest of `messages`, which storage does not hold yet. */
+  unsaved: ChatMessage[];
+}
+
+const EMPTY: ChatState = { loaded: false, messages: [], firstPage: 0, unsaved: [] };
+
+export const useChatStore = create<ChatState>(() => EMPTY);
+
+useTrainingStore.subscribe((state, before) => {
+  if (state.shelf === before.shelf) return;
+  dropSaves(['chat']);
+  useChatStore.setState(EMPTY);
+});
+
+const currentShelf = () => useTrainingStore.getState().shelf;
+
+async function showPageBefore(page: number) {
+  if (page === 0) return;
+  const reading = await repository.readChatPage(currentShelf(), page - 1);
+  if (reading.kind !== 'found') storageHealth.setState({ setAside: true });
+  useChatStore.setState(({ messages }) => ({
+    firstPage: page - 1,
+    messages: reading.kind === 'found' ? [...reading.value, ...messages] : messages,
+  }));
+}
+
+const showEarlierPage = () => showPageBefore(useChatStore.getState().firstPage);
+
+/** Never rejects. */
+export const loadChat = (): Promise<void> =>
+  inOrder(async () => {
+    if (useChatStore.getState().loaded) return;
+    const pages = await repository.countChatPages(currentShelf()).catch(() => null);
+    if (pages === null) storageHealth.setState({ setAside: true });
+    useChatStore.setState(({ unsaved }) => ({ messages: unsaved }));
+    await showPageBefore(pages ?? 0);
+    await showEarlierPage();
+    useChatStore.setState({ loaded: true });
+  });
+
+export const loadEarlierChat = (): Promise<void> => inOrder(showEarlierPage);
+
+async function appendUnsaved() {
+  const { unsaved } = useChatStore.getState();
+  if (unsaved.length === 0) return;
+  const shelf = currentShelf();
+  const pages = await repository.countChatPages(shelf);
+  const last = pages > 0 ? await repository.readChatPage(shelf, pages - 1) : null;
+  // A last page that is unreadable stays as it is, and the chat goes on after it.
+  if (last?.kind === 'found' && last.value.length < CHAT_PAGE_SIZE)
+    await repository.writeChatPage(shelf, pages - 1, [...last.value, ...unsaved]);
+  else await repository.writeChatPage(shelf, pages, unsaved);
+  useChatStore.setState((state) => ({ unsaved: state.unsaved.slice(unsaved.length) }));
+}
+
+/** Shows the messages at once and then saves them. */
+export function addMessages(...added: ChatMessage[]): void {
+  if (!useTrainingStore.getState().training) return;
+  useChatStore.setState(({ messages, unsaved }) => ({
+    messages: [...messages, ...added],
+    unsaved: [...unsaved, ...added],
+  }));
+  void save('chat', () => appendUnsaved());
+}
