@@ -1,0 +1,3 @@
+export { LockedCard } from './LockedCard';
+export { SubscriptionSection } from './SubscriptionSection';
+export { UpgradeSheet } from './UpgradeSheet';
