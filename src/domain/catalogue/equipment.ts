@@ -12,17 +12,62 @@ export const EQUIPMENT_LABELS = {
   band: 'Long band',
   bandAnchor: 'Band anchor',
   miniBand: 'Mini band',
+  abWheel: 'Ab wheel',
   foamRoller: 'Foam roller',
   cable: 'Cable station',
   latPulldown: 'Lat pulldown',
   rowMachine: 'Seated row machine',
   chestPress: 'Chest press machine',
+  shoulderPress: 'Shoulder press machine',
+  pecDeck: 'Pec deck',
   legPress: 'Leg press',
+  hackSquat: 'Hack squat',
   legCurl: 'Leg curl machine',
   legExtension: 'Leg extension machine',
+  hipMachine: 'Inner and outer thigh machines',
+  calfMachine: 'Standing calf machine',
+  backExtensionBench: 'Back extension bench',
 } as const;
 export type Equipment = keyof typeof EQUIPMENT_LABELS;
 export const EQUIPMENT = Object.keys(EQUIPMENT_LABELS) as Equipment[];
+
+/** The checklist: every piece of equipment, in exactly one group. */
+export const EQUIPMENT_GROUPS: readonly { title: string; equipment: Equipment[] }[] = [
+  { title: 'Free weights', equipment: ['dumbbells', 'kettlebell', 'barbell'] },
+  {
+    title: 'Benches and bars',
+    equipment: [
+      'rack',
+      'flatBench',
+      'inclineBench',
+      'box',
+      'pullUpBar',
+      'dipBars',
+      'backExtensionBench',
+    ],
+  },
+  {
+    title: 'Bands and small kit',
+    equipment: ['band', 'bandAnchor', 'miniBand', 'suspensionTrainer', 'abWheel', 'foamRoller'],
+  },
+  {
+    title: 'Machines',
+    equipment: [
+      'cable',
+      'latPulldown',
+      'rowMachine',
+      'chestPress',
+      'shoulderPress',
+      'pecDeck',
+      'legPress',
+      'hackSquat',
+      'legCurl',
+      'legExtension',
+      'hipMachine',
+      'calfMachine',
+    ],
+  },
+];
 
 export const EQUIPMENT_PRESETS: readonly { label: string; equipment: Equipment[] }[] = [
   { label: 'No equipment', equipment: [] },
