@@ -1,11 +1,11 @@
-import { Button, toast, type ButtonProps } from '@/components/ui';
+import { Button, toast } from '@/components/ui';
 import { subscription, useSubscription } from '@/store/entitlement';
 
 async function restore() {
   if (await subscription.restore()) toast('Your subscription is restored');
 }
 
-export function RestorePurchaseButton({ kind }: Pick<ButtonProps, 'kind'>) {
+export function RestorePurchaseButton({ kind }: { kind: 'quiet' | 'secondary' }) {
   const busy = useSubscription((state) => state.busy);
   return (
     <Button

@@ -27,7 +27,7 @@ export function accessAt(entitlement: Entitlement | null, now: Instant): Access 
   return { kind: grantLeft > 0 ? 'unconfirmed' : 'lapsed' };
 }
 
-export const isActive = (access: Access) => access.kind === 'trial' || access.kind === 'paid';
+export const isActive = (access: Access) => 'msLeft' in access;
 
 /** Adds up every step back of the clock, so that time once seen to pass cannot be had again. */
 export function withClockReading(entitlement: Entitlement, now: Instant): Entitlement {
