@@ -1,0 +1,43 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { NativeModules } from 'react-native';
+
+import * as mockLockScreen from './lock-screen';
+
+// Storage and the lock screen are made once, here, so that they outlive `jest.resetModules()`.
+const mockStorage = AsyncStorage;
+jest.mock('@react-native-async-storage/async-storage', () => mockStorage);
+jest.mock('expo-notifications', () => mockLockScreen.notifications);
+jest.mock(
+  '../../../../node_modules/expo-widgets/build/ExpoWidgets',
+  () => mockLockScreen.widgetsModule,
+);
+NativeModules.NotifeeApiModule = mockLockScreen.notifyKitModule;
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// There is no layout here, so a list is told that it has a phone's worth of room.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measured = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measured(844),
+    measureFirstChildLayout: measured(844),
+    measureItemLayout: measured(60),
+  };
+});
+
+beforeEach(async () => {
+  mockLockScreen.resetLockScreen();
+  await mockStorage.clear();
+});
