@@ -7,6 +7,7 @@ import type {
   PlannedSet,
   Profile,
   Session,
+  Slot,
   Training,
   Week,
 } from './types';
@@ -74,3 +75,14 @@ export function withSession(
     ),
   });
 }
+
+export const isPlanned = (session: Session): boolean => session.status === 'planned';
+
+/** Whether any of the week has been trained. */
+export const isBegun = (week: Week): boolean =>
+  week.sessions.some((session) => session.status === 'done' || session.status === 'inProgress');
+
+export const slotsOf = (days: readonly PlanDay[]): Slot[] => days.flatMap((day) => day.slots);
+
+export const exerciseIdsOf = (days: readonly PlanDay[]): string[] =>
+  unique(slotsOf(days).map((slot) => slot.exerciseId));

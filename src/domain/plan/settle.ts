@@ -1,0 +1,152 @@
+import type { Catalogue } from '@/domain/catalogue/types';
+import { counted } from '@/domain/common/words';
+import { PUSH_WEEK, setsFor } from '@/domain/progression/targets';
+import { about } from '@/domain/progression/wording';
+import { withReasons } from '@/domain/training/reasons';
+import {
+  currentWeek,
+  designOf,
+  isPlanned,
+  isToDo,
+  isUnfinished,
+  runningSession,
+  withBlock,
+} from '@/domain/training/sessions';
+import type {
+  Block,
+  PlannedSet,
+  Reason,
+  Rule,
+  Session,
+  Slot,
+  Training,
+  Week,
+} from '@/domain/training/types';
+import { closeWorkout } from '@/domain/workout/close';
+
+import { guardWeek, type Cut } from './guard';
+
+function setCount({ sets }: Slot, session: Session, week: Week, block: Block): number {
+  if (week.type === 'deload') return sets[3];
+  if (session.comeback || week.index === 1) return sets[0];
+  return week.index === PUSH_WEEK && !block.pushDropped ? sets[2] : sets[1];
+}
+
+/** A session not yet started, as the design and the known lifts say it should be. */
+function derive(session: Session, week: Week, training: Training, catalogue: Catalogue): Session {
+  const day = designOf(week, training.block).find(({ weekday }) => weekday === session.planWeekday);
+  const items = (day?.slots ?? []).flatMap((slot) => {
+    const exercise = catalogue.exercise(slot.exerciseId);
+    return setsFor(
+      slot,
+      setCount(slot, session, week, training.block),
+      { session, week, exercise },
+      training,
+    );
+  });
+  return { ...session, name: day?.name ?? session.name, items };
+}
+
+const fingerprint = ({ name, items }: Session) =>
+  [
+    name,
+    ...items.map((set) => [
+      set.exerciseId,
+      set.targetReps,
+      set.targetLoad,
+      set.restSec,
+      set.repRange,
+    ]),
+  ].join();
+
+const countOf = (sets: readonly PlannedSet[], exerciseId: string) =>
+  sets.filter((set) => set.exerciseId === exerciseId).length;
+
+function explain(
+  cuts: readonly Cut[],
+  before: Session,
+  after: Session,
+  week: Week,
+  catalogue: Catalogue,
+): Reason[] {
+  return cuts.flatMap(({ sessionId, exerciseId, whole, kind, cause }) => {
+    const left = countOf(after.items, exerciseId);
+    // The same cut is made at every check; only one that changes the session is news.
+    if (sessionId !== after.id || left === countOf(before.items, exerciseId)) return [];
+    const exercise = catalogue.exercise(exerciseId);
+    const running = after.status === 'inProgress';
+    if (whole)
+      return about(
+        exercise,
+        `is out of ${running ? "today's workout" : 'later sessions'}: ${cause}.`,
+        kind,
+      );
+    const change = left === 0 ? 'is left out of' : `has ${counted(left, 'set')} in`;
+    return about(exercise, `${change} ${after.name}, week ${week.index}: ${cause}.`, kind);
+  });
+}
+
+function settleWeek(
+  week: Week,
+  training: Training,
+  catalogue: Catalogue,
+): { week: Week; reasons: Reason[] } {
+  if (!week.sessions.some(isUnfinished)) return { week, reasons: [] };
+  const derived = week.sessions.map((session) =>
+    isPlanned(session) ? derive(session, week, training, catalogue) : session,
+  );
+  const guarded = guardWeek({ ...week, sessions: derived }, training, catalogue);
+  const reasons: Reason[] = [];
+  // With no design at all, the empty sessions keep the block's place until the set-up allows one.
+  const waiting = training.block.days.length === 0;
+
+  const sessions = week.sessions.flatMap((before, index) => {
+    const after = guarded.sessions[index] ?? before;
+    reasons.push(...explain(guarded.cuts, before, after, week, catalogue));
+    if (isPlanned(after) && after.items.length === 0 && !waiting) {
+      const message = `${after.name} leaves week ${week.index}: nothing more fits safely in that week.`;
+      reasons.push({ kind: 'volumeCap', message, exerciseIds: [] });
+      return [];
+    }
+    return after === before || fingerprint(after) === fingerprint(before) ? before : after;
+  });
+  const same =
+    sessions.length === week.sessions.length &&
+    sessions.every((session, index) => session === week.sessions[index]);
+  return { week: same ? week : { ...week, sessions }, reasons };
+}
+
+const DELOAD: Reason = {
+  kind: 'deload',
+  message:
+    'Week 4 has about 60% of the sets at 90% of the load: a lighter week lets your body catch up with the work.',
+  exerciseIds: [],
+};
+
+/**
+ * The last step of every rule that changes a plan. It derives each session not yet started from the
+ * design, holds everything still to do against equipment, injuries, time and ceiling, and logs
+ * what that took out.
+ */
+export const settle: Rule = (training, context) => {
+  if (training.block.status !== 'active') return training;
+  const results = training.block.weeks.map((week) => settleWeek(week, training, context.catalogue));
+  const weeks = results.map(({ week }) => week);
+  const changed = weeks.some((week, index) => week !== training.block.weeks[index]);
+  const reasons = new Map(
+    results.flatMap((result) => result.reasons).map((reason) => [reason.message, reason]),
+  );
+  const next = withReasons(
+    changed ? withBlock(training, { weeks }) : training,
+    [...reasons.values()],
+    context,
+  );
+
+  const running = runningSession(next);
+  if (running && !running.items.some(isToDo)) return settle(closeWorkout(next, context), context);
+
+  const week = currentWeek(next.block);
+  if (!week) return withBlock(next, { status: 'completed' });
+  const announced = week.type !== 'deload' || next.changes.some(({ kind }) => kind === 'deload');
+  return announced ? next : withReasons(next, [DELOAD], context);
+};

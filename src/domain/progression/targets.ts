@@ -1,0 +1,104 @@
+import type { Exercise, RepRange } from '@/domain/catalogue/types';
+import { rampedReps } from '@/domain/plan/design/prescription';
+import type {
+  Lift,
+  PlannedSet,
+  Profile,
+  Session,
+  Slot,
+  Target,
+  Training,
+  Week,
+} from '@/domain/training/types';
+import { loadableAtMost } from '@/domain/weight/loadable';
+
+export const PUSH_WEEK = 3;
+/** A rise from this week on waits for the next block, since the deload never rises. */
+export const NEXT_BLOCK = 4;
+const EASY_SHARE = 0.9;
+
+export type Aim = Pick<Target, 'load' | 'reps'>;
+
+/** A share of a load, rounded down to something loadable, and never above the load itself. */
+export const shareOfLoad = (
+  load: number,
+  share: number,
+  exercise: Exercise,
+  profile: Profile,
+): number => Math.min(load, loadableAtMost(load * share, exercise, profile));
+
+/** The load for a deload, a comeback or a return from injury. */
+export const easyLoad = (
+  load: number | null,
+  exercise: Exercise,
+  profile: Profile,
+): number | null => (load === null ? null : shareOfLoad(load, EASY_SHARE, exercise, profile));
+
+export const sameRange = (a: RepRange, b: RepRange): boolean => a[0] === b[0] && a[1] === b[1];
+
+/** More reps call for less weight (Epley's formula). Fewer reps never raise it. */
+function loadForRange(
+  load: number | null,
+  from: RepRange,
+  to: RepRange,
+  exercise: Exercise,
+  profile: Profile,
+) {
+  if (load === null || exercise.measure === 'seconds' || to[0] <= from[0]) return load;
+  return shareOfLoad(load, (30 + from[0]) / (30 + to[0]), exercise, profile);
+}
+
+/** The load and reps of a normal session in a week of the block. */
+export function normalAim(
+  lift: Lift | undefined,
+  range: RepRange,
+  week: number,
+  exercise: Exercise,
+  profile: Profile,
+): Aim {
+  if (!lift) return { load: null, reps: rampedReps(exercise, range[0], week - 1, range[1]) };
+  const base = lift.earned && lift.earned.fromWeek <= week ? lift.earned : lift.working;
+  const fits = sameRange(lift.repRange, range);
+  const reps = fits ? base.reps : range[0];
+  return {
+    load: fits ? base.load : loadForRange(base.load, lift.repRange, range, exercise, profile),
+    reps: rampedReps(exercise, reps, Math.max(0, week - base.fromWeek), Math.max(range[1], reps)),
+  };
+}
+
+/** Deloads and comebacks are light on purpose, so they say nothing about strength. */
+export const isLight = (session: Session, week: Week): boolean =>
+  session.comeback || week.type === 'deload';
+
+/** `count` fresh sets of a slot, with the targets that this session calls for. */
+export function setsFor(
+  slot: Omit<Slot, 'sets'>,
+  count: number,
+  at: { session: Session; week: Week; exercise: Exercise },
+  { lifts, profile }: Training,
+): PlannedSet[] {
+  const { session, week, exercise } = at;
+  const { exerciseId, repRange, restSec } = slot;
+  const normal = normalAim(
+    lifts[exerciseId],
+    repRange,
+    Math.min(week.index, PUSH_WEEK),
+    exercise,
+    profile,
+  );
+  const aim = isLight(session, week)
+    ? { load: easyLoad(normal.load, exercise, profile), reps: Math.min(repRange[0], normal.reps) }
+    : normal;
+  return Array.from({ length: count }, (_, index) => ({
+    exerciseId,
+    setNo: index + 1,
+    targetReps: aim.reps,
+    repRange,
+    targetLoad: aim.load,
+    restSec,
+    actualReps: null,
+    actualLoad: null,
+    completedAt: null,
+    skipped: false,
+  }));
+}

@@ -1,0 +1,34 @@
+import type { Exercise } from '@/domain/catalogue/types';
+import { counted } from '@/domain/common/words';
+import type { Reason, Units } from '@/domain/training/types';
+import { formatLoad, fromKg } from '@/domain/weight/units';
+
+/** "12 reps", "30 s" */
+export const repsText = (count: number, exercise: Exercise): string =>
+  exercise.measure === 'seconds' ? `${count} s` : counted(count, 'rep');
+
+/** "from 60 to 62.5 kg" */
+export const loadMove = (from: number, to: number, exercise: Exercise, units: Units): string =>
+  `from ${fromKg(from, units)} to ${formatLoad(to, units, exercise)}`;
+
+/** A reason that starts with the exercise's name. */
+export const about = (
+  exercise: Exercise,
+  rest: string,
+  kind: Reason['kind'] = 'progress',
+): Reason => ({
+  kind,
+  message: `${exercise.name} ${rest}`,
+  exerciseIds: [exercise.id],
+});
+
+/** "Push-up makes way for Decline push-up: …" */
+export const replacement = (
+  from: Exercise,
+  to: Exercise,
+  rest: string,
+  kind: Reason['kind'],
+): Reason => ({
+  ...about(from, `makes way for ${to.name}${rest}`, kind),
+  exerciseIds: [from.id, to.id],
+});

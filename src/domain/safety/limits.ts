@@ -1,0 +1,34 @@
+import { AREA_LABELS } from '@/domain/catalogue/labels';
+import type { Area } from '@/domain/catalogue/vocabulary';
+import type { InjuryRule, Training } from '@/domain/training/types';
+
+import type { Limits, Obstacle } from './filter';
+
+export const areaRule = (
+  id: string,
+  area: Area,
+  blockedExerciseIds: string[],
+  confirmed: boolean,
+): InjuryRule => ({
+  id,
+  area,
+  blockedPatterns: [],
+  blockedExerciseIds,
+  confirmed,
+});
+
+/** The profile's limits, plus whatever hurt during this session, however mildly. */
+export function limitsInSession({ profile, painReports }: Training, sessionId: string): Limits {
+  const hurt = painReports
+    .filter((report) => report.sessionId === sessionId)
+    .map((report) => areaRule(report.id, report.area, [report.exerciseId], true));
+  return { ...profile, injuries: [...hurt, ...profile.injuries] };
+}
+
+/** The cause, to follow a colon: "it could stress your knee". */
+export function obstacleText(obstacle: Obstacle): string {
+  if (obstacle.kind === 'equipment') return 'it needs equipment that you do not have';
+  if (obstacle.kind === 'experience') return 'it suits people with more experience';
+  const { area } = obstacle.rule;
+  return area === 'other' ? 'you asked to avoid it' : `it could stress your ${AREA_LABELS[area]}`;
+}

@@ -1,0 +1,119 @@
+import type { Area } from '@/domain/catalogue/vocabulary';
+import { unique } from '@/domain/common/lists';
+import { applySetup } from '@/domain/plan/apply-setup';
+import { refitIfBlocked } from '@/domain/plan/refit';
+import { settle } from '@/domain/plan/settle';
+import { withLift, withoutRise } from '@/domain/progression/lifts';
+import { about } from '@/domain/progression/wording';
+import { withReasons } from '@/domain/training/reasons';
+import { currentWeek, designOf } from '@/domain/training/sessions';
+import type { Context, Profile, Rule, Training } from '@/domain/training/types';
+
+import { isAllowed } from './filter';
+import { areaRule } from './limits';
+
+export const SEVERITY = { min: 1, max: 5, offersRule: 3, endsWorkout: 4 } as const;
+
+/** Areas whose pain report waits for the user's yes or no. */
+export const pendingInjuryAreas = ({ injuries }: Profile): Area[] =>
+  injuries.flatMap(({ area, confirmed }) => (confirmed || area === 'other' ? [] : area));
+
+/**
+ * Keeps the areas, and the exercises that hurt, out of later sessions until the user answers. The
+ * design stays as it is for now, so that a prompt "no" brings back the very same plan.
+ */
+export function pauseAreas(
+  training: Training,
+  areas: readonly Area[],
+  exerciseIds: string[],
+  context: Context,
+): Training {
+  if (areas.length === 0) return training;
+  let { injuries } = training.profile;
+  for (const area of areas) {
+    const known = injuries.find((rule) => rule.area === area);
+    injuries = known
+      ? injuries.map((rule) =>
+          rule === known
+            ? { ...rule, blockedExerciseIds: unique([...rule.blockedExerciseIds, ...exerciseIds]) }
+            : rule,
+        )
+      : [...injuries, areaRule(context.newId(), area, exerciseIds, false)];
+  }
+  const profile = { ...training.profile, injuries };
+  const paused = { ...training, profile };
+  const emptiesADay = training.block.weeks
+    .flatMap((week) => designOf(week, training.block))
+    .some(({ slots }) =>
+      slots.every((slot) => !isAllowed(context.catalogue.exercise(slot.exerciseId), profile)),
+    );
+  return emptiesADay ? refitIfBlocked(paused, context) : paused;
+}
+
+/** An exercise that hurt gets no more weight and no more reps next week. */
+function holdAfterPain(training: Training, exerciseId: string, context: Context): Training {
+  const lift = training.lifts[exerciseId];
+  if (!lift) return training;
+  const fromWeek = (currentWeek(training.block)?.index ?? 1) + 1;
+  const held = withLift(training, exerciseId, {
+    ...withoutRise(lift),
+    working: { ...lift.working, fromWeek },
+  });
+  if (!lift.earned) return held;
+  return withReasons(
+    held,
+    [
+      about(
+        context.catalogue.exercise(exerciseId),
+        'does not go up for now: it hurt today.',
+        'injury',
+      ),
+    ],
+    context,
+  );
+}
+
+/** Saves the report, which takes the exercise and all else that stresses the area out of today. */
+export const reportPain =
+  (pain: { exerciseId: string; area: Area; severity: number }): Rule =>
+  (training, context) => {
+    const { workout } = training;
+    if (!workout) return training;
+    const { exerciseId, area, severity } = pain;
+    const report = {
+      id: context.newId(),
+      sessionId: workout.sessionId,
+      exerciseId,
+      area,
+      severity,
+      reviewed: false,
+      createdAt: context.now,
+    };
+    const saved = {
+      ...training,
+      painReports: [...training.painReports, report],
+      workout: { ...workout, rest: null },
+    };
+    const held = holdAfterPain(saved, exerciseId, context);
+    return settle(
+      pauseAreas(held, severity >= SEVERITY.offersRule ? [area] : [], [exerciseId], context),
+      context,
+    );
+  };
+
+/** Yes makes the rule a lasting one, whether or not a report was waiting; no lifts the pause. */
+export const answerInjuryOffer =
+  (area: Area, accept: boolean): Rule =>
+  (training, context) => {
+    const { injuries } = training.profile;
+    const known = injuries.find((rule) => rule.area === area);
+    if (known?.confirmed || (!known && !accept)) return training;
+    const others = injuries.filter((rule) => rule !== known);
+    const rule = areaRule(
+      known?.id ?? context.newId(),
+      area,
+      known?.blockedExerciseIds ?? [],
+      true,
+    );
+    return applySetup({ injuries: accept ? [...others, rule] : others })(training, context);
+  };

@@ -1,0 +1,30 @@
+import { secondsBetween } from '@/domain/calendar/dates';
+import { refitIfBlocked } from '@/domain/plan/refit';
+import { settle } from '@/domain/plan/settle';
+import { withReasons } from '@/domain/training/reasons';
+import { isLogged, runningSession } from '@/domain/training/sessions';
+import type { Rule } from '@/domain/training/types';
+import { closeWorkout, lastActivity } from '@/domain/workout/close';
+
+import { easeComeback } from './comeback';
+import { reflow } from './reflow';
+
+const LONGEST_PAUSE_SECONDS = 12 * 3600;
+
+const closeForgottenWorkout: Rule = (training, context) => {
+  const session = runningSession(training);
+  const since = session && lastActivity(session);
+  if (!since || Math.abs(secondsBetween(since, context.now)) < LONGEST_PAUSE_SECONDS)
+    return training;
+  const closed = closeWorkout(training, context);
+  if (!session.items.some(isLogged)) return closed;
+  const message = `${session.name} is saved with the sets you logged: it was still open after 12 hours.`;
+  return withReasons(closed, [{ kind: 'reflow', message, exerciseIds: [] }], context);
+};
+
+/** Brings the block up to date with the clock and the profile: at launch, on foreground and at midnight. */
+export const refresh: Rule = (training, context) =>
+  [closeForgottenWorkout, refitIfBlocked, reflow, easeComeback, settle].reduce(
+    (state, rule) => rule(state, context),
+    training,
+  );

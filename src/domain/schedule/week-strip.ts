@@ -1,0 +1,31 @@
+import { MONDAY_FIRST, onOrBefore, plusDays, type LocalDate } from '@/domain/calendar/dates';
+import { isUnfinished, sessionsOf } from '@/domain/training/sessions';
+import type { Training } from '@/domain/training/types';
+
+export interface StripDay {
+  date: LocalDate;
+  weekday: number;
+  isToday: boolean;
+  /** A day that passed without training is simply `free`. */
+  mark: 'done' | 'planned' | 'free';
+}
+
+/** Monday to Sunday around today. A workout stands under the day it was really done. */
+export function weekStrip({ block, lastTrainedOn }: Training, today: LocalDate): StripDay[] {
+  const monday = onOrBefore(today, 1);
+  const sessions = sessionsOf(block);
+  return MONDAY_FIRST.map((weekday, offset) => {
+    const date = plusDays(monday, offset);
+    const done =
+      date === lastTrainedOn ||
+      sessions.some(({ status, loggedOn }) => status === 'done' && loggedOn === date);
+    const planned =
+      date >= today && sessions.some((session) => isUnfinished(session) && session.date === date);
+    return {
+      date,
+      weekday,
+      isToday: date === today,
+      mark: done ? 'done' : planned ? 'planned' : 'free',
+    };
+  });
+}
