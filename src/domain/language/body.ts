@@ -1,0 +1,142 @@
+import type { Area, Muscle } from '@/domain/catalogue/vocabulary';
+
+import { anyOf, type Entry } from './phrasebook';
+import { isBreak } from './words';
+
+export interface Part {
+  kind: 'part';
+  /** What training it means, the main muscle first. A joint has none. */
+  muscles: Muscle[];
+  /** What to work around when it hurts. */
+  area: Area | null;
+  /** Named by what is wrong with it, so "no more chicken legs" still asks for legs. */
+  complaint: boolean;
+}
+
+const part = (phrases: string, muscles: Muscle[], area: Area | null): Entry<Part> => [
+  phrases,
+  { kind: 'part', muscles, area, complaint: false },
+];
+const complaint = (phrases: string, muscles: Muscle[]): Entry<Part> => [
+  phrases,
+  { kind: 'part', muscles, area: null, complaint: true },
+];
+
+const LEGS: Muscle[] = ['quads', 'hamstrings', 'calves'];
+
+export const BODY_PARTS: readonly Entry<Part>[] = [
+  part('chest|pecs|pecks|pectorals|pectoralis|chesticles|bust', ['chest'], 'chest'),
+  part('back', ['lats', 'upperBack'], 'lowerBack'),
+  part('lats|latissimus|wings, back width, wide|wider back', ['lats'], 'upperBack'),
+  part(
+    `upper|mid|middle back, middle|top of my|the back, traps|trapezius|rhomboids|yoke|thoracic,
+     shoulder blades, scapula|scapular, back thickness`,
+    ['upperBack'],
+    'upperBack',
+  ),
+  part(
+    'lower|low back, bottom|small|base of my|the back, lumbar|erectors|spine|spinal',
+    ['lowerBack'],
+    'lowerBack',
+  ),
+  part('shoulders|delts|deltoids|boulders|cannonballs', ['shoulders'], 'shoulder'),
+  part('arms|guns|pythons|sleeves|pipes, gun show', ['biceps', 'triceps'], 'elbow'),
+  part('biceps|bis|bicepts', ['biceps'], 'elbow'),
+  part('triceps|tris|horseshoes, backs of my|the? upper? arms', ['triceps'], 'elbow'),
+  part('forearms|grip|handshake, hand|finger|wrist strength', ['forearms'], 'wrist'),
+  part(
+    `abs|abdominals|abdomen|core|obliques|stomach|tummy|belly|midsection|midriff|waist|waistline,
+     trunk|washboard|gut, six|6|eight|8 pack, mid section`,
+    ['abs'],
+    'abdomen',
+  ),
+  part(
+    `glutes|gluteus|gluteals|butt|bum|booty|bootie|buttocks|ass|arse|backside|behind|peach|peachy,
+     buns|cheeks|derriere|gyat|gyatt|tush|tushy|rump|bbl|dumptruck|caboose|badonkadonk|hips,
+     dump truck, rear end, build|grow|more|bigger a|the|some|that|my? cake, my|bigger|rounder|firmer|perkier|perky|round|firm|toned bottom|rear`,
+    ['glutes'],
+    'hip',
+  ),
+  part('legs|wheels, tree trunks', LEGS, 'thigh'),
+  part('thighs|quads|quadriceps|teardrops|quadzilla', ['quads'], 'thigh'),
+  part('inner thighs, adductors', ['quads', 'adductors'], 'thigh'),
+  part(
+    'hamstrings|hams|hammies, ham strings, backs of my|the? legs|thighs',
+    ['hamstrings'],
+    'thigh',
+  ),
+  part('calves|calf|soleus', ['calves'], 'ankle'),
+  part(
+    'upper body|half, top half, torso, waist up, above the waist',
+    ['chest', 'lats', 'shoulders', 'upperBack', 'biceps', 'triceps'],
+    null,
+  ),
+  part(
+    'lower body|half, bottom half, waist down, below the waist',
+    ['quads', 'glutes', 'hamstrings'],
+    null,
+  ),
+
+  part('neck|cervical, back of my|the neck', [], 'neck'),
+  part('rotator cuff?, collarbone|clavicle|labrum, ac joint', [], 'shoulder'),
+  part('ribs|sternum|breastbone', [], 'chest'),
+  part('elbows', [], 'elbow'),
+  part('wrists|hands|thumbs|fingers', [], 'wrist'),
+  part('discs|disks|tailbone|sacrum|vertebra|vertebrae, si joint', [], 'lowerBack'),
+  part('groin|pelvis, hip flexors|joint', [], 'hip'),
+  part('knees|kneecaps|patella|patellar, back of my|the knee, it band', [], 'knee'),
+  part('ankles|foot|feet|heels|toes|shins', [], 'ankle'),
+  part('joints|tendons|ligaments|bones|nerves', [], null),
+
+  complaint('chicken|stick|twig|bird|toothpick legs, cankles', LEGS),
+  complaint('bingo|bat wings|arms, batwings', ['triceps']),
+  complaint('noodle|spaghetti|twig|stick arms', ['biceps', 'triceps']),
+  complaint('moobs|manboobs, man boobs, bird chest', ['chest']),
+  complaint('hip dips, pancake butt|bum|ass|booty, saddlebags', ['glutes']),
+  complaint('love handles, muffin top, beer|pot belly|gut, spare tyre|tire, pooch|paunch', ['abs']),
+  complaint('back|bra fat|rolls|bulge', ['upperBack', 'lats']),
+  complaint(
+    `posture|slouch|slouching|slouched|slouchy|hunch|hunched|hunching|hunchback|stoop|stooping,
+     stooped|slump|slumped|slumping|kyphosis, rounded|hunched|slumped|slouched shoulders|back,
+     tech|nerd|text neck, forward head, shoulders round|roll|rolling|rounding forward?,
+     stand|standing|sit|sitting up? straight|straighter|tall|taller|upright`,
+    ['upperBack'],
+  ),
+];
+
+const describesBack = anyOf(
+  'my|your|his|her|a|the|whole|entire|big|bigger|broad|broader|thick|thicker|strong|stronger|' +
+    'toned|defined|muscular|sculpted|huge|massive|jacked|weak|bad|sore|dodgy|stiff|tight|aching|' +
+    'achy|injured|painful|tweaked|wider|better|sexy|lean',
+);
+const leadsToBack = anyOf(
+  'and|or|plus|no|not|on|for|of|just|only|more|mostly|mainly|especially|train|training|grow|' +
+    'tone|strengthen|build|want|except|but|skip|work|hit|target|with',
+);
+const followsBack = anyOf(
+  'day|muscle|workout|exercise|strength|gains|definition|focus|only|pain|ache|hurts|injury|' +
+    'problem|issue|trouble|spasm|surgery|and|is|feels|went|has',
+);
+const followsReturn = anyOf(
+  'to|in|into|on|at|from|up|off|then|when|after|my|the|some|again|home|seat|garden|yard',
+);
+const regains = anyOf('get|getting|got|want|bring|win|have|give|earn|come|coming|came|be|is|im');
+
+/** "Back" is mostly not a body part: "get back in shape", "I want my abs back". */
+function meansTheBody(stems: readonly string[], at: number): boolean {
+  const [before, after] = [stems[at - 1], stems[at + 1]];
+  if (describesBack(before)) return true;
+  if (followsReturn(after) || regains(before)) return false;
+  if (before === undefined || isBreak(before) || leadsToBack(before)) return true;
+  const regained = stems.slice(Math.max(0, at - 4), at).some(regains) && stems[at - 2] === 'my';
+  return !regained && followsBack(after);
+}
+
+const owns = anyOf('my|a|bigger|rounder|firmer|better|nice|toned|round|firm|perky|that|the');
+
+/** Whether the part found at this place is really a part of the body. */
+export function isBodySense(stems: readonly string[], start: number, end: number): boolean {
+  if (end - start > 1) return true;
+  if (stems[start] === 'back') return meansTheBody(stems, start);
+  return stems[start] !== 'behind' || owns(stems[start - 1]);
+}
