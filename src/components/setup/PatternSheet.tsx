@@ -1,0 +1,43 @@
+import { Button, Sheet, Txt } from '@/components/ui';
+import { PATTERN_LABELS } from '@/domain/catalogue/labels';
+import { PATTERNS, PATTERNS_BY_KIND, type Pattern } from '@/domain/catalogue/vocabulary';
+import { capitalise } from '@/domain/common/words';
+import { toggled } from '@/store/setup-answers';
+
+import { Checklist } from './Checklist';
+
+interface Props {
+  visible: boolean;
+  chosen: Pattern[];
+  onChange: (patterns: Pattern[]) => void;
+  onClose: () => void;
+}
+
+const GROUPS = [
+  { title: 'Big movements', patterns: PATTERNS_BY_KIND.compound },
+  { title: 'Single muscles', patterns: PATTERNS_BY_KIND.isolation },
+  { title: 'Core', patterns: PATTERNS_BY_KIND.trunk },
+];
+
+export function PatternSheet({ visible, chosen, onChange, onClose }: Props) {
+  return (
+    <Sheet
+      visible={visible}
+      title="Movements to avoid"
+      onClose={onClose}
+      footer={<Button title="Done" onPress={onClose} />}
+    >
+      <Txt tone="muted">Every exercise that contains a ticked movement stays out.</Txt>
+      {GROUPS.map(({ title, patterns }) => (
+        <Checklist<Pattern>
+          key={title}
+          title={title}
+          items={patterns}
+          chosen={chosen}
+          labelOf={(pattern) => capitalise(PATTERN_LABELS[pattern])}
+          onToggle={(pattern) => onChange(toggled(PATTERNS, chosen, pattern))}
+        />
+      ))}
+    </Sheet>
+  );
+}
