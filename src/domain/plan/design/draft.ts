@@ -1,0 +1,178 @@
+import type { Exercise } from '@/domain/catalogue/types';
+import type { Muscle, PatternKind } from '@/domain/catalogue/vocabulary';
+import type { Slot } from '@/domain/training/types';
+
+import type { Region } from './body-map';
+import type { Brief } from './brief';
+import type { Prescription } from './prescription';
+
+// A week under construction. It is changed in place and keeps running totals, since the search
+// weighs thousands of changes on an engine with no JIT. Nothing here outlives one design.
+
+export const SET_LIMITS = { fewest: 2, mainLift: 3, most: 5 };
+const MOST_EXERCISES = 8;
+const MOST_OF_A_PATTERN = 2;
+/** Direct sets for one muscle in a session. */
+const DOSE = 10;
+/** Of two days running, one gives a muscle no more direct sets than this. */
+const LIGHT_DOSE = 3;
+
+export interface MuscleTally {
+  muscle: Muscle;
+  share: number;
+  /** Weighted sets: wanted in week 2, and planned in weeks 2 and 3. */
+  target: number;
+  build: number;
+  push: number;
+  /** Points lost for each squared set off target. */
+  stiffness: number;
+  needsSpacing: boolean;
+  /** Direct push-week sets, by weekday. */
+  direct: number[];
+}
+
+/** How often something is in the week, and what its first, second and later uses are worth. */
+export interface Uses {
+  count: number;
+  worth: readonly number[];
+}
+
+/** An exercise, with all that the search asks of it worked out once. */
+export interface Option extends Prescription {
+  exercise: Exercise;
+  kind: PatternKind;
+  region: Region | null;
+  merit: number;
+  /** Higher comes earlier in a session. */
+  priority: number;
+  /** One set with its rest. */
+  seconds: number;
+  hits: { tally: MuscleTally; weight: number }[];
+  direct: MuscleTally[];
+  uses: Uses;
+  pattern: Uses;
+  family: Uses | null;
+  /** What each number of week-2 sets is worth, up to the most that it may have. */
+  setWorth: readonly number[];
+  balance: 'press' | 'pull' | null;
+  isLoadedCompound: boolean;
+  isPractised: boolean;
+  isBarbellHinge: boolean;
+  loadsSpine: boolean;
+  worksTopMuscle: boolean;
+}
+
+export interface Placement {
+  option: Option;
+  day: DraftDay;
+  /** In week 2. */
+  sets: number;
+  /** The push week's added set. */
+  extra: 0 | 1;
+  /** The slot of the running block that this carries on. The search leaves it alone. */
+  kept?: Slot;
+}
+
+export interface DraftDay {
+  weekday: number;
+  neighbours: DraftDay[];
+  theme: readonly Region[];
+  /** Whether the search may add to it. */
+  isOpen: boolean;
+  placements: Placement[];
+  /** In the push week. */
+  seconds: number;
+  compounds: number;
+  loadedCompounds: number;
+  mainLifts: number;
+  practised: number;
+  barbellHinges: number;
+  spineLoads: number;
+  topMuscleWork: number;
+}
+
+export interface Draft {
+  brief: Brief;
+  options: Option[];
+  days: DraftDay[];
+  tallies: MuscleTally[];
+  top: MuscleTally;
+  /** The push-week time that each day aims for. */
+  daySeconds: number;
+  /** The least time that any exercise needs. */
+  shortestSlot: number;
+  topMuscleDays: number;
+  /** Week-2 sets. */
+  press: number;
+  pull: number;
+  /** The sum of the gains of all placements. */
+  score: number;
+  /** Changes weighed so far. */
+  effort: number;
+}
+
+export const placementsOf = (draft: Draft): Placement[] =>
+  draft.days.flatMap((day) => day.placements);
+
+/** Counts a placement into the running totals, or out of them. */
+export function tally(draft: Draft, { option, day, sets, extra }: Placement, sign: 1 | -1): void {
+  for (const hit of option.hits) {
+    hit.tally.build += sign * sets * hit.weight;
+    hit.tally.push += sign * (sets + extra) * hit.weight;
+  }
+  // Recovery always allows for the push set, so that one can be granted wherever it fits.
+  for (const { direct } of option.direct)
+    direct[day.weekday] = (direct[day.weekday] ?? 0) + sign * (sets + 1);
+  day.seconds += sign * (sets + extra) * option.seconds;
+  option.uses.count += sign;
+  option.pattern.count += sign;
+  if (option.family) option.family.count += sign;
+  if (option.balance) draft[option.balance] += sign * sets;
+  if (option.kind === 'compound') day.compounds += sign;
+  if (option.isLoadedCompound) day.loadedCompounds += sign;
+  if (option.isLoadedCompound && sets >= SET_LIMITS.mainLift) day.mainLifts += sign;
+  if (option.isPractised) day.practised += sign;
+  if (option.isBarbellHinge) day.barbellHinges += sign;
+  if (option.loadsSpine) day.spineLoads += sign;
+  if (option.worksTopMuscle) {
+    if (day.topMuscleWork === (sign > 0 ? 0 : 1)) draft.topMuscleDays += sign;
+    day.topMuscleWork += sign;
+  }
+}
+
+/** The sets that the day's time and the week's ceiling still hold. */
+export function budgetRoom({ brief }: Draft, day: DraftDay, option: Option): number {
+  let room = (brief.workSeconds - day.seconds) / option.seconds;
+  for (const hit of option.hits) {
+    const left = (brief.ceiling - hit.tally.push) / hit.weight;
+    if (left < room) room = left;
+  }
+  return Math.floor(room);
+}
+
+/** The push-week sets that leave the muscles able to recover, within the day and before the next. */
+export function recoveryRoom(day: DraftDay, option: Option): number {
+  let room = SET_LIMITS.most;
+  for (const { direct, needsSpacing } of option.direct) {
+    const hardNextDoor =
+      needsSpacing &&
+      ((direct[(day.weekday + 1) % 7] ?? 0) > LIGHT_DOSE ||
+        (direct[(day.weekday + 6) % 7] ?? 0) > LIGHT_DOSE);
+    const left = (hardNextDoor ? LIGHT_DOSE : DOSE) - (direct[day.weekday] ?? 0);
+    if (left < room) room = left;
+  }
+  return room;
+}
+
+/** Whether the exercise can stand beside those that the day has. */
+export function admits(day: DraftDay, option: Option): boolean {
+  if (day.placements.length >= MOST_EXERCISES) return false;
+  if (option.isBarbellHinge && day.barbellHinges > 0) return false;
+  if (option.pattern.count === 0) return true;
+  let samePattern = 0;
+  for (const other of day.placements) {
+    if (other.option === option) return false;
+    if (other.option.pattern === option.pattern) samePattern++;
+  }
+  return samePattern < MOST_OF_A_PATTERN;
+}
