@@ -1,7 +1,9 @@
 import { isRunningInExpoGo } from 'expo';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
 
 import { loadCountdown } from './countdown';
+import { exactAlarms } from './exact-alarms';
 import { endAlert, plainNotice } from './notifications';
 import { LINGER_MS, type Rest, type RestSurface, type RestTimer } from './types';
 
@@ -59,6 +61,25 @@ export const restTimer: RestTimer = {
     } catch (error) {
       report(error);
       return 'unsupported';
+    }
+  },
+
+  async findObstacle() {
+    try {
+      const permission = await getPermissionsAsync();
+      if (!isAllowed(permission)) return permission.canAskAgain ? null : 'notificationsOff';
+      return (await exactAlarms?.areOff()) ? 'alertMayBeLate' : null;
+    } catch (error) {
+      report(error);
+      return null;
+    }
+  },
+
+  async openSettingsFor(obstacle) {
+    try {
+      await (obstacle === 'alertMayBeLate' ? exactAlarms?.openSettings() : Linking.openSettings());
+    } catch (error) {
+      report(error);
     }
   },
 };

@@ -5,4 +5,6 @@ export const restTimer: RestTimer = {
   show: async () => {},
   clear: async () => {},
   requestPermission: async () => 'unsupported',
+  findObstacle: async () => null,
+  openSettingsFor: async () => {},
 };

@@ -6,6 +6,7 @@ export interface Rest {
 }
 
 export type RestPermission = 'granted' | 'denied' | 'unsupported';
+export type RestObstacle = 'notificationsOff' | 'alertMayBeLate';
 
 /** One place outside the app that shows the rest. Showing again replaces what was there. */
 export interface RestSurface {
@@ -17,6 +18,15 @@ export interface RestSurface {
 /** Mirrors the stored rest on the lock screen. It keeps no time of its own and never rejects. */
 export interface RestTimer extends RestSurface {
   requestPermission(): Promise<RestPermission>;
+  /** What in the phone's settings holds the timer back, if anything. */
+  findObstacle(): Promise<RestObstacle | null>;
+  openSettingsFor(obstacle: RestObstacle): Promise<void>;
+}
+
+/** Android's "Alarms and reminders" setting, off by default from Android 14. */
+export interface ExactAlarms {
+  areOff(): Promise<boolean>;
+  openSettings(): Promise<void>;
 }
 
 /** This long past its end, a rest is taken for a workout left unfinished and is not shown. */

@@ -15,8 +15,6 @@ import {
   startActivity,
 } from '@/tests/support/phone/lock-screen';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
-
 const startedAt = new Date('2027-01-04T10:00').getTime();
 const endsAt = startedAt + 90_000;
 const next = 'Next: Back squat, 60 kg × 5';

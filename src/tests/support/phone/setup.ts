@@ -15,6 +15,9 @@ jest.mock(
 );
 NativeModules.NotifeeApiModule = mockLockScreen.notifyKitModule;
 
+// The preset passes for Expo Go. Tests are of a real build unless they say otherwise.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
