@@ -3,16 +3,16 @@ import type { Catalogue } from '@/domain/catalogue/types';
 import { sameMembers } from '@/domain/common/lists';
 import { capitalise, listOf } from '@/domain/common/words';
 import { introduce } from '@/domain/progression/lifts';
-import { about, repsText } from '@/domain/progression/wording';
-import { obstacleTo } from '@/domain/safety/filter';
+import { about, aimText, loadMove } from '@/domain/progression/wording';
+import { isAllowed, obstacleTo } from '@/domain/safety/filter';
 import type { Setup } from '@/domain/training/profile';
 import { withReasons } from '@/domain/training/reasons';
 import { exerciseIdsOf, slotsOf } from '@/domain/training/sessions';
 import type { Context, Profile, Reason, Rule, Training } from '@/domain/training/types';
-import { formatLoad } from '@/domain/weight/units';
+import { prescribedLoad } from '@/domain/weight/loadable';
 
 import { weekdaysText } from './next-week';
-import { refit } from './refit';
+import { refit, refitIfBlocked } from './refit';
 import { settle } from './settle';
 
 const areasOf = ({ injuries }: Profile) =>
@@ -40,45 +40,77 @@ function causesOf(before: Profile, after: Profile): string[] {
   ].filter((cause) => cause !== false);
 }
 
-function reopenedBy(before: Profile, after: Profile, catalogue: Catalogue) {
-  return catalogue.exercises.flatMap((exercise) => {
-    const was = obstacleTo(exercise, before);
-    return was && !obstacleTo(exercise, after)
-      ? { exercise, afterInjury: was.kind === 'injury' }
-      : [];
-  });
-}
-
-/** Movements that an injury kept out come back lighter, at the bottom of their range. */
-function easeBackIn(
+function redesignFor(
   training: Training,
-  exerciseIds: readonly string[],
+  before: Profile,
+  reopened: string[],
   context: Context,
 ): Training {
-  const slots = slotsOf(training.block.days);
-  return exerciseIds.reduce((state, id) => {
-    const repRange = state.lifts[id]?.repRange;
-    const slot = slots.find(({ exerciseId }) => exerciseId === id);
-    if (!repRange) return state;
-    const eased = introduce(
-      state,
-      slot ?? { exerciseId: id, repRange },
-      'gentle',
-      context.catalogue,
+  const { profile, block } = training;
+  const causes = causesOf(before, profile);
+  if (causes.length === 0 || block.status !== 'active') return refitIfBlocked(training, context);
+
+  const kind = sameMembers(areasOf(before), areasOf(profile)) ? 'settings' : 'injury';
+  const text = listOf(causes);
+  const noted = withReasons(
+    training,
+    [{ kind, message: `${capitalise(text)}.`, exerciseIds: [] }],
+    context,
+  );
+  // Exercises that were only paused never left the design, so nothing has a place to win back.
+  const paused = exerciseIdsOf(block.days).some((id) => reopened.includes(id));
+  return refit(noted, { kind, text }, context, paused ? [] : reopened);
+}
+
+/** A movement that an injury kept out comes back lighter, at the bottom of its range. */
+function easeBackIn(training: Training, exerciseId: string, context: Context): Training {
+  const lift = training.lifts[exerciseId];
+  if (!lift) return training;
+  const slot = slotsOf(training.block.days).find(
+    (candidate) => candidate.exerciseId === exerciseId,
+  );
+  const eased = introduce(
+    training,
+    slot ?? { exerciseId, repRange: lift.repRange },
+    'gentle',
+    context.catalogue,
+  );
+  const working = eased.lifts[exerciseId]?.working;
+  if (!slot || !working) return eased;
+  const exercise = context.catalogue.exercise(exerciseId);
+  const level = aimText(working, exercise, training.profile.units);
+  return withReasons(
+    eased,
+    [
+      about(
+        exercise,
+        `starts gently, at ${level}: it is just back after pain or injury.`,
+        'injury',
+      ),
+    ],
+    context,
+  );
+}
+
+/** Loads that read differently because the plates or the heaviest dumbbell changed. */
+function kitReasons(
+  { block, lifts, profile }: Training,
+  before: Profile,
+  catalogue: Catalogue,
+): Reason[] {
+  return exerciseIdsOf(block.days).flatMap((id) => {
+    const exercise = catalogue.exercise(id);
+    const load = lifts[id]?.working.load ?? null;
+    if (load === null) return [];
+    const was = prescribedLoad(load, exercise, { ...before, units: profile.units });
+    const now = prescribedLoad(load, exercise, profile);
+    if (was === now) return [];
+    return about(
+      exercise,
+      `goes ${loadMove(was, now, exercise, profile.units)}: that is what your weights can make.`,
+      'settings',
     );
-    const working = eased.lifts[id]?.working;
-    if (!slot || !working) return eased;
-    const exercise = context.catalogue.exercise(id);
-    const level =
-      working.load === null
-        ? repsText(working.reps, exercise)
-        : formatLoad(working.load, state.profile.units, exercise);
-    return withReasons(
-      eased,
-      [about(exercise, `starts gently, at ${level}: it is just back after an injury.`, 'injury')],
-      context,
-    );
-  }, training);
+  });
 }
 
 /** Saves a change to the set-up and applies it at once to everything not yet done. */
@@ -87,29 +119,21 @@ export const applySetup =
   (training, context) => {
     const before = training.profile;
     const profile = { ...before, ...fields };
-    const saved = { ...training, profile };
-    const causes = causesOf(before, profile);
-    const reopened = reopenedBy(before, profile, context.catalogue);
-    const blocked = exerciseIdsOf(training.block.days).some((id) =>
-      obstacleTo(context.catalogue.exercise(id), profile),
+    const reopened = context.catalogue.exercises.filter(
+      (exercise) => !isAllowed(exercise, before) && isAllowed(exercise, profile),
     );
-    if (causes.length === 0 && reopened.length === 0 && !blocked) return settle(saved, context);
 
-    const kind: Reason['kind'] =
-      sameMembers(areasOf(before), areasOf(profile)) && causes.length > 0 ? 'settings' : 'injury';
-    const text = listOf(causes) || 'the plan works around what is ruled out';
-    const headline =
-      causes.length > 0 && training.block.status === 'active'
-        ? [{ kind, message: `${capitalise(text)}.`, exerciseIds: [] }]
-        : [];
-    const refitted = refit(
-      withReasons(saved, headline, context),
-      { kind, text },
+    const refitted = redesignFor(
+      { ...training, profile },
+      before,
+      reopened.map(({ id }) => id),
       context,
-      reopened.map(({ exercise }) => exercise.id),
     );
-    const returning = reopened
-      .filter(({ afterInjury }) => afterInjury)
-      .map(({ exercise }) => exercise.id);
-    return settle(easeBackIn(refitted, returning, context), context);
+    const eased = reopened
+      .filter((exercise) => obstacleTo(exercise, before)?.kind === 'injury')
+      .reduce((state, { id }) => easeBackIn(state, id, context), refitted);
+    return settle(
+      withReasons(eased, kitReasons(eased, before, context.catalogue), context),
+      context,
+    );
   };

@@ -1,6 +1,7 @@
 import { withReasons } from '@/domain/training/reasons';
 import { byExercise, isLogged } from '@/domain/training/sessions';
 import type { Context, PlannedSet, Session, Training, Week } from '@/domain/training/types';
+import { prescribedLoad } from '@/domain/weight/loadable';
 import { formatLoad } from '@/domain/weight/units';
 
 import { newLift, withLift } from './lifts';
@@ -28,14 +29,17 @@ function carryExercise(
   const exercise = context.catalogue.exercise(exerciseId);
   const before = training.lifts[exerciseId] ?? newLift(repRange, week.index);
   const known = before.working.load;
-  const load = settledLoad(sets);
+  const shown = targetLoad === null ? null : prescribedLoad(targetLoad, exercise, training.profile);
   const hurt = training.painReports.some(
     (report) => report.sessionId === session.id && report.exerciseId === exerciseId,
   );
   const light = isLight(session, week);
+  const lifted = settledLoad(sets);
+  // A load that hurt is never one to move up to.
+  const load = hurt && lifted !== null ? Math.min(lifted, known ?? lifted) : lifted;
 
   const fewest = Math.min(
-    ...sets.filter((set) => set.actualLoad === load).map((set) => set.actualReps ?? 0),
+    ...sets.filter((set) => set.actualLoad === lifted).map((set) => set.actualReps ?? 0),
   );
   const fellShort = !light && !hurt && fewest < Math.min(repRange[0], targetReps);
   const previous = before.recent.find((performance) => performance.sessionId !== session.id);
@@ -49,7 +53,7 @@ function carryExercise(
 
   // A light session changes the working load only if there is none, or if even a comeback was too heavy.
   const tooHeavy =
-    session.comeback && week.type !== 'deload' && load !== null && load < (targetLoad ?? 0);
+    session.comeback && week.type !== 'deload' && load !== null && load < (shown ?? 0);
   if (light && !tooHeavy && (known !== null || load === null)) {
     return withLift(training, exerciseId, { ...before, recent });
   }
@@ -73,7 +77,7 @@ function carryExercise(
   if (fellShort && previous?.fellShort) return backOff(carried, exercise, lift, fewest, context);
 
   const corrected = before.recent[0]?.sessionId === session.id;
-  const expected = corrected ? known : targetLoad;
+  const expected = corrected || hurt ? known : shown;
   if (load === null || load === expected) return carried;
   const { units } = training.profile;
   const move =

@@ -9,7 +9,7 @@ import { formatLoad } from '@/domain/weight/units';
 
 import { withLift, withoutRise } from './lifts';
 import { NEXT_BLOCK, normalAim, type Aim } from './targets';
-import { about, loadMove, replacement, repsText } from './wording';
+import { about, aimText, loadMove, replacement, repsText } from './wording';
 
 const MOST_RISE = 1.05;
 const OFFER_AT_ONCE = 1.1;
@@ -60,8 +60,7 @@ export function hold(
 ): Training {
   const { exercise, lift } = evidence;
   const { load, reps } = lift.working;
-  const level =
-    load === null ? repsText(reps, exercise) : formatLoad(load, training.profile.units, exercise);
+  const level = aimText(lift.working, exercise, training.profile.units);
   return grant(
     training,
     evidence,

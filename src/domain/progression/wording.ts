@@ -3,9 +3,15 @@ import { counted } from '@/domain/common/words';
 import type { Reason, Units } from '@/domain/training/types';
 import { formatLoad, fromKg } from '@/domain/weight/units';
 
+import type { Aim } from './targets';
+
 /** "12 reps", "30 s" */
 export const repsText = (count: number, exercise: Exercise): string =>
   exercise.measure === 'seconds' ? `${count} s` : counted(count, 'rep');
+
+/** The load, or the reps where there is none: "60 kg", "12 reps" */
+export const aimText = ({ load, reps }: Aim, exercise: Exercise, units: Units): string =>
+  load === null ? repsText(reps, exercise) : formatLoad(load, units, exercise);
 
 /** "from 60 to 62.5 kg" */
 export const loadMove = (from: number, to: number, exercise: Exercise, units: Units): string =>

@@ -20,7 +20,7 @@ export const pendingInjuryAreas = ({ injuries }: Profile): Area[] =>
 
 /**
  * Keeps the areas, and the exercises that hurt, out of later sessions until the user answers. The
- * design stays as it is for now, so that a prompt "no" brings back the very same plan.
+ * design stays as it is for now, so that a prompt "no" brings back the same exercises.
  */
 export function pauseAreas(
   training: Training,

@@ -1,0 +1,154 @@
+import { useRef } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { AvailabilityFields } from '@/components/setup/AvailabilityFields';
+import { Button, Card, FieldError, Page, ScalePicker, TextField, Txt } from '@/components/ui';
+import { dayAndMonth } from '@/domain/calendar/dates';
+import { counted } from '@/domain/common/words';
+import { upcomingWeek } from '@/domain/plan/next-week';
+import {
+  NOTE_LENGTH,
+  painSinceReview,
+  sessionsToReview,
+  type ReviewAnswers,
+} from '@/domain/progression/review';
+import { trainingDaysProblem } from '@/domain/training/profile';
+import { availabilityIn } from '@/domain/training/sessions';
+import type { Availability, Training } from '@/domain/training/types';
+
+import { PainFields, painOf, painProblem, type PainDraft } from './PainFields';
+
+export interface ReviewDraft {
+  effort: number | null;
+  pain: PainDraft;
+  nextWeek: Availability;
+  note: string;
+}
+
+export function draftFor(training: Training): ReviewDraft {
+  const areas = painSinceReview(training);
+  const week = upcomingWeek(training.block);
+  const { trainingDays, sessionMinutes } = week
+    ? availabilityIn(week, training.profile)
+    : training.profile;
+  return {
+    effort: null,
+    pain: { any: areas.length > 0, areas },
+    nextWeek: { trainingDays, sessionMinutes },
+    note: '',
+  };
+}
+
+interface Props {
+  training: Training;
+  form: ReturnType<typeof useForm<ReviewDraft>>;
+  action: string;
+  onSubmit: (answers: ReviewAnswers) => void;
+}
+
+export function ReviewForm({ training, form, action, onSubmit }: Props) {
+  const { control, handleSubmit } = form;
+  const scroll = useRef<ScrollView>(null);
+  const week = upcomingWeek(training.block);
+  const sessions = sessionsToReview(training).length;
+
+  const submit = () =>
+    handleSubmit(
+      ({ effort, pain, nextWeek, note }) => {
+        if (effort !== null) onSubmit({ effort, pain: painOf(pain), nextWeek, note });
+      },
+      (errors) =>
+        errors.effort || errors.pain
+          ? scroll.current?.scrollTo({ y: 0 })
+          : scroll.current?.scrollToEnd(),
+    )();
+
+  return (
+    <Page
+      back
+      title="Weekly review"
+      scrollRef={scroll}
+      footer={<Button title={action} onPress={submit} />}
+    >
+      <Card
+        title="How hard did it feel?"
+        aside={sessions > 0 ? counted(sessions, 'session') : undefined}
+      >
+        <Controller
+          control={control}
+          name="effort"
+          rules={{ required: 'Pick how hard it felt, from 1 to 5.' }}
+          render={({ field, fieldState }) => (
+            <>
+              <ScalePicker
+                label="Effort"
+                low="Easy"
+                high="All I had"
+                value={field.value}
+                onChange={field.onChange}
+              />
+              <FieldError message={fieldState.error?.message} />
+            </>
+          )}
+        />
+      </Card>
+      <Card title="Did anything hurt?">
+        <Controller
+          control={control}
+          name="pain"
+          rules={{ validate: (pain) => painProblem(pain) ?? true }}
+          render={({ field, fieldState }) => (
+            <PainFields
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Card>
+      <Card
+        title="Next week"
+        aside={week && `Week ${week.index}, from ${dayAndMonth(week.startDate)}`}
+      >
+        {week && (
+          <>
+            <Txt tone="muted">A change here is for that week only.</Txt>
+            <Controller
+              control={control}
+              name="nextWeek"
+              rules={{ validate: ({ trainingDays }) => trainingDaysProblem(trainingDays) ?? true }}
+              render={({ field, fieldState }) => (
+                <AvailabilityFields
+                  value={field.value}
+                  onChange={field.onChange}
+                  error={fieldState.error?.message}
+                />
+              )}
+            />
+          </>
+        )}
+        <Controller
+          control={control}
+          name="note"
+          rules={{
+            maxLength: {
+              value: NOTE_LENGTH,
+              message: `Keep the note to ${NOTE_LENGTH} characters.`,
+            },
+          }}
+          render={({ field, fieldState }) => (
+            <TextField
+              multiline
+              label="Note"
+              hint="Optional, and kept with this review."
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Card>
+    </Page>
+  );
+}
