@@ -61,7 +61,7 @@ export interface Archetype {
 
 export interface WarmUpMove extends Movement {
   name: string;
-  /** The muscles it readies. */
+  /** The muscles it readies; none for a move that opens the warm-up. */
   readies: Muscle[];
   cue: string;
 }
@@ -69,6 +69,8 @@ export interface WarmUpMove extends Movement {
 export interface RecoveryItem extends Movement {
   title: string;
   category: 'walk' | 'mobility' | 'foamRolling' | 'breathing' | 'sleep';
+  /** The muscles it suits the day after they were trained; none for a whole-body item. */
+  eases: Muscle[];
   steps: string[];
   minutes: number;
   why: string;

@@ -1,0 +1,44 @@
+import { daysBetween, plusDays } from '@/domain/calendar/dates';
+import type { Catalogue, RecoveryItem } from '@/domain/catalogue/types';
+import { MUSCLES, type Muscle } from '@/domain/catalogue/vocabulary';
+import { volumeOf } from '@/domain/plan/budget';
+import { isAllowed, stressesArea, type Limits } from '@/domain/safety/filter';
+import { isLogged, sessionsOf } from '@/domain/training/sessions';
+import type { Block, Context, Training } from '@/domain/training/types';
+
+const MOST_WORKED_MUSCLES = 3;
+const ROTATION_START = '2000-01-01';
+
+export const allowedRecovery = (limits: Limits, catalogue: Catalogue): RecoveryItem[] =>
+  catalogue.recovery.filter((item) => isAllowed(item, limits));
+
+/** The muscles that got the most logged sets yesterday and today. */
+function justTrained(block: Block, { today, catalogue }: Context): Muscle[] {
+  const yesterday = plusDays(today, -1);
+  const sets = sessionsOf(block)
+    .filter(({ loggedOn }) => loggedOn !== null && loggedOn >= yesterday)
+    .flatMap((session) => session.items.filter(isLogged));
+  const volume = volumeOf(sets, catalogue);
+  return MUSCLES.filter((muscle) => volume[muscle] > 0)
+    .sort((a, b) => volume[b] - volume[a])
+    .slice(0, MOST_WORKED_MUSCLES);
+}
+
+/**
+ * Something for the muscles just trained, or else for the whole body. The choice holds all day and
+ * moves on the next.
+ */
+export function recoveryForDay(training: Training, context: Context): RecoveryItem {
+  // Mild pain makes no injury rule, but is reason enough not to propose working on that spot.
+  const aches = training.painReports.filter((report) => !report.reviewed);
+  const items = allowedRecovery(training.profile, context.catalogue).filter(
+    (item) => !aches.some(({ area }) => stressesArea(item, area)),
+  );
+  const trained = justTrained(training.block, context);
+  const fitting = items.filter((item) => item.eases.some((muscle) => trained.includes(muscle)));
+  const choices = fitting.length > 0 ? fitting : items.filter((item) => item.eases.length === 0);
+  const turn = Math.abs(daysBetween(ROTATION_START, context.today));
+  const item = choices[turn % choices.length];
+  if (!item) throw new Error('The catalogue needs a recovery item that no injury rules out.');
+  return item;
+}
