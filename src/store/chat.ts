@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { CHAT_PAGE_SIZE } from '@/data/local/entries';
-import { dropSaves, inOrder, save, storageHealth } from '@/data/local/save-queue';
+import { dropSaves, inOrder, reportUnreadable, save } from '@/data/local/save-queue';
 import type { ChatMessage } from '@/data/local/schemas';
 import { repository } from '@/data/repositories';
 
@@ -37,7 +37,7 @@ const currentShelf = () => useTrainingStore.getState().shelf;
 async function showPageBefore(page: number) {
   if (page === 0) return;
   const reading = await repository.readChatPage(currentShelf(), page - 1);
-  if (reading.kind !== 'found') storageHealth.setState({ setAside: true });
+  if (reading.kind !== 'found') reportUnreadable();
   useChatStore.setState(({ messages }) => ({
     firstPage: page - 1,
     messages: reading.kind === 'found' ? [...reading.value, ...messages] : messages,
@@ -51,7 +51,7 @@ export const loadChat = (): Promise<void> =>
   inOrder(async () => {
     if (useChatStore.getState().loaded) return;
     const pages = await repository.countChatPages(currentShelf()).catch(() => null);
-    if (pages === null) storageHealth.setState({ setAside: true });
+    if (pages === null) reportUnreadable();
     useChatStore.setState(({ unsaved }) => ({ messages: unsaved }));
     await showPageBefore(pages ?? 0);
     await showEarlierPage();
@@ -60,6 +60,12 @@ export const loadChat = (): Promise<void> =>
 
 export const loadEarlierChat = (): Promise<void> => inOrder(showEarlierPage);
 
+/** A write that reported a failure may have landed, and must not add its messages twice. */
+export const withUnsaved = (saved: ChatMessage[], unsaved: ChatMessage[]): ChatMessage[] => [
+  ...saved,
+  ...unsaved.filter(({ id }) => !saved.some((message) => message.id === id)),
+];
+
 async function appendUnsaved() {
   const { unsaved } = useChatStore.getState();
   if (unsaved.length === 0) return;
@@ -67,9 +73,10 @@ async function appendUnsaved() {
   const pages = await repository.countChatPages(shelf);
   const last = pages > 0 ? await repository.readChatPage(shelf, pages - 1) : null;
   // A last page that is unreadable stays as it is, and the chat goes on after it.
-  if (last?.kind === 'found' && last.value.length < CHAT_PAGE_SIZE)
-    await repository.writeChatPage(shelf, pages - 1, [...last.value, ...unsaved]);
-  else await repository.writeChatPage(shelf, pages, unsaved);
+  const saved = last?.kind === 'found' ? last.value : null;
+  const all = withUnsaved(saved ?? [], unsaved);
+  if (saved && saved.length < CHAT_PAGE_SIZE) await repository.writeChatPage(shelf, pages - 1, all);
+  else await repository.writeChatPage(shelf, pages, all.slice(saved?.length));
   useChatStore.setState((state) => ({ unsaved: state.unsaved.slice(unsaved.length) }));
 }
 

@@ -1,3 +1,10 @@
+import { dropSaves, inOrder, storageHealth } from '@/data/local/save-queue';
+import { emptyRoot, repository } from '@/data/repositories';
+import { files } from '@/services/files';
+import { restTimer } from '@/services/rest-timer';
+
+import { adoptRoot } from './training';
+
 const wipeListeners = new Set<() => void>();
 
 /** Called once all data has been deleted. A listener resets its own state and writes nothing. */
@@ -5,3 +12,19 @@ export function onWipe(listener: () => void): () => void {
   wipeListeners.add(listener);
   return () => wipeListeners.delete(listener);
 }
+
+/** Rejects when something is left, and can then be called again. */
+export const deleteAllData = (): Promise<void> =>
+  inOrder(async () => {
+    files.removeCopies();
+    await repository.wipe();
+    dropSaves();
+    storageHealth.setState({ unreadable: 'none' });
+    adoptRoot(emptyRoot());
+    for (const listener of wipeListeners) listener();
+    void restTimer.clear();
+  });
+
+/** Goes on without the unreadable plan. When it rejects, nothing has changed. */
+export const startAgain = (): Promise<void> =>
+  inOrder(async () => adoptRoot(await repository.startAgain()));

@@ -6,8 +6,8 @@ import { unique } from '@/domain/common/lists';
 
 import { encode, encodePacked } from './codec';
 import { blockEntries, entriesOf, rootFor, type Entry } from './entries';
-import { isOurs, isPortable, placesOn, ROOT_KEY, shelfKey, shelfOf } from './keys';
-import { keepAside, readRecord } from './records';
+import { ASIDE_PREFIX, isOurs, isPortable, placesOn, ROOT_KEY, shelfKey, shelfOf } from './keys';
+import { keepAside, readRecord, writeText } from './records';
 import { blockRecordSchema, chatSchema, digestSchema, rootSchema, type Root } from './schemas';
 
 const newShelf = () => nanoid(8);
@@ -16,7 +16,7 @@ export const emptyRoot = (): Root => ({ shelf: newShelf(), archived: 0, training
 
 // One key at a time: multiSet is atomic on Android only.
 async function writeEach(entries: Iterable<Entry>) {
-  for (const [key, text] of entries) await AsyncStorage.setItem(key, text);
+  for (const [key, text] of entries) await writeText(key, text);
 }
 
 async function removeWhere(unwanted: (key: string) => boolean) {
@@ -28,7 +28,7 @@ const removeShelvesBut = (shelf: string | null) =>
   removeWhere((key) => shelfOf(key) !== undefined && shelfOf(key) !== shelf);
 
 const readRoot = () => readRecord(ROOT_KEY, rootSchema);
-const writeRoot = (root: Root) => AsyncStorage.setItem(ROOT_KEY, encode(root));
+const writeRoot = (root: Root) => writeText(ROOT_KEY, encode(root));
 
 export const localRepository: Repository = {
   readRoot,
@@ -39,7 +39,7 @@ export const localRepository: Repository = {
   countChatPages: async (shelf) => placesOn(await AsyncStorage.getAllKeys(), shelf, 'chat'),
   readChatPage: (shelf, index) => readRecord(shelfKey(shelf, 'chat', index), chatSchema),
   writeChatPage: (shelf, index, messages) =>
-    AsyncStorage.setItem(shelfKey(shelf, 'chat', index), encodePacked(messages)),
+    writeText(shelfKey(shelf, 'chat', index), encodePacked(messages)),
 
   async replaceAll(data) {
     const old = await readRoot();
@@ -51,8 +51,12 @@ export const localRepository: Repository = {
     try {
       await writeEach(entriesOf(shelf, data));
     } catch (error) {
-      await removeWhere((key) => shelfOf(key) === shelf);
-      throw error;
+      // A write can land and still report a failure, so the root says which data is in use.
+      const now = await readRoot();
+      if (now.kind !== 'found' || now.value.shelf !== shelf) {
+        await removeWhere((key) => shelfOf(key) === shelf);
+        throw error;
+      }
     }
     // The restore has happened. Keys that cannot be removed now go with the next one.
     await removeShelvesBut(shelf).catch(() => undefined);
@@ -70,6 +74,11 @@ export const localRepository: Repository = {
     await writeRoot(root);
     return root;
   },
+
+  hasAside: async () =>
+    (await AsyncStorage.getAllKeys()).some(
+      (key) => key.startsWith(ASIDE_PREFIX) && isPortable(key),
+    ),
 
   async rawRecords() {
     const keys = (await AsyncStorage.getAllKeys()).filter(isPortable);

@@ -1,10 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-/** What has gone wrong with storage, for the user to be told. */
-export const storageHealth = createStore<{ saveFailed: boolean; setAside: boolean }>(() => ({
-  saveFailed: false,
-  setAside: false,
-}));
+interface Health {
+  saveFailed: boolean;
+  /** Whether a record that the app can do without was unreadable, and whether the user knows. */
+  unreadable: 'none' | 'untold' | 'told';
+}
+
+export const storageHealth = createStore<Health>(() => ({ saveFailed: false, unreadable: 'none' }));
+
+export const reportUnreadable = (): void => storageHealth.setState({ unreadable: 'untold' });
 
 let tail: Promise<unknown> = Promise.resolve();
 

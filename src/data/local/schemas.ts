@@ -8,10 +8,10 @@ import type { BlockDigest } from '@/domain/progress/digest';
 import { SESSION_MINUTES, TRAINING_DAYS } from '@/domain/training/profile';
 import { findSession, sessionsOf } from '@/domain/training/sessions';
 import type { BlockRecord, Training } from '@/domain/training/types';
+import { MAX_LOAD_KG, TOLERANCE } from '@/domain/weight/units';
 
 // The shape of every record, for storage and for export files alike.
 
-const MAX_KG = 500;
 const HOUR = 3600;
 
 const between = (low: number, high: number) => z.number().check(z.gte(low), z.lte(high));
@@ -30,7 +30,7 @@ const instant = z.iso.datetime();
 const weekday = whole(0, 6);
 const weekIndex = z.literal([1, 2, 3, 4]);
 const area = z.enum(AREAS);
-const load = z.nullable(between(0, MAX_KG));
+const load = z.nullable(between(0, MAX_LOAD_KG + TOLERANCE));
 const seconds = between(0, 24 * HOUR);
 /** Reps, or the seconds of a hold. */
 const reps = whole(0, HOUR);
@@ -244,16 +244,21 @@ export const digestSchema = z.object({
       startDate: date,
       done: count,
       skipped: count,
+      toDo: count,
       sets: z.partialRecord(z.enum(MUSCLES), z.number()),
     }),
   ),
   lifts: z.array(z.object({ exerciseId, estimates: z.array(z.tuple([z.string(), z.number()])) })),
 }) satisfies z.ZodMiniType<BlockDigest>;
 
-export const chatSchema = z.array(
-  z.object({ id, role: z.enum(['user', 'coach']), text: z.string(), createdAt: instant }),
-);
-export type ChatMessage = z.infer<typeof chatSchema>[number];
+export const messageSchema = z.object({
+  id,
+  role: z.enum(['user', 'coach']),
+  text: z.string(),
+  createdAt: instant,
+});
+export type ChatMessage = z.infer<typeof messageSchema>;
+export const chatSchema = z.array(messageSchema);
 
 /** The one record that commits everything: whatever it does not point at is not the user's data. */
 export const rootSchema = z.object({

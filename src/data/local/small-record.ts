@@ -4,7 +4,7 @@ import type * as z from 'zod/mini';
 import { encode } from './codec';
 import { smallKey } from './keys';
 import { keepAside, readRecord } from './records';
-import { inOrder, save, storageHealth } from './save-queue';
+import { inOrder, reportUnreadable, save } from './save-queue';
 
 export interface SmallRecord<Value> {
   /** Null when there is none, or when it is unreadable, which the user is told. Never rejects. */
@@ -30,7 +30,7 @@ export function smallRecord<Value>(name: string, schema: z.ZodMiniType<Value>): 
       const reading = await inOrder(() => readRecord(key, schema));
       unreadable = reading.kind === 'unreadable';
       if (reading.kind === 'unreadable') {
-        storageHealth.setState({ setAside: true });
+        reportUnreadable();
         // One that is only unavailable may read well next time, so it stays where it is.
         if (reading.fault === 'damaged') await save(`${key}:aside`, clearTheWay);
       }

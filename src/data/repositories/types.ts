@@ -27,6 +27,8 @@ export interface Repository {
   replaceAll(data: UserData): Promise<Root>;
   /** Sets an unreadable root aside and starts one without a plan, keeping the history and chat. */
   startAgain(): Promise<Root>;
+  /** Whether any of the user's records has been set aside as unreadable. */
+  hasAside(): Promise<boolean>;
   /** The stored text of the user's records as it is, readable or not, by key. */
   rawRecords(): Promise<Record<string, string | null>>;
   wipe(): Promise<void>;

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/domain/calendar/dates';
 import type { Catalogue } from '@/domain/catalogue/types';
 import { volumeOf, type Volume } from '@/domain/plan/budget';
-import { byExercise, isLogged, sessionsOf } from '@/domain/training/sessions';
+import { byExercise, isLogged, isUnfinished, sessionsOf } from '@/domain/training/sessions';
 import type { Block, Week } from '@/domain/training/types';
 
 import { estimatedMax } from './one-rep-max';
@@ -11,6 +11,8 @@ export interface WeekDigest {
   /** Sessions with at least one logged set. */
   done: number;
   skipped: number;
+  /** Sessions that can still be done. A reflowed one is none of the three: its work has moved. */
+  toDo: number;
   /** Weighted sets logged, for the muscles that had any. */
   sets: Partial<Volume>;
 }
@@ -28,13 +30,14 @@ export interface BlockDigest {
   lifts: { exerciseId: string; estimates: Estimate[] }[];
 }
 
-function weekDigest({ startDate, sessions }: Week, catalogue: Catalogue): WeekDigest {
+function weekDigest({ startDate, sessions }: Week, block: Block, catalogue: Catalogue): WeekDigest {
   const logged = sessions.flatMap((session) => session.items.filter(isLogged));
+  const untouched = sessions.filter((session) => !session.items.some(isLogged));
   return {
     startDate,
-    done: sessions.filter((session) => session.items.some(isLogged)).length,
-    skipped: sessions.filter(({ status, items }) => status === 'skipped' && !items.some(isLogged))
-      .length,
+    done: sessions.length - untouched.length,
+    skipped: untouched.filter((session) => session.status === 'skipped').length,
+    toDo: block.status === 'active' ? untouched.filter(isUnfinished).length : 0,
     sets: Object.fromEntries(
       Object.entries(volumeOf(logged, catalogue)).filter(([, sets]) => sets > 0),
     ),
@@ -60,6 +63,6 @@ export const digestOf = (block: Block, catalogue: Catalogue): BlockDigest => ({
   archetypeId: block.archetypeId,
   startDate: block.startDate,
   status: block.status,
-  weeks: block.weeks.map((week) => weekDigest(week, catalogue)),
+  weeks: block.weeks.map((week) => weekDigest(week, block, catalogue)),
   lifts: liftDigests(block, catalogue),
 });

@@ -1,5 +1,6 @@
 import type { Exercise } from '@/domain/catalogue/types';
 import type { PlannedSet } from '@/domain/training/types';
+import { isLoaded } from '@/domain/weight/units';
 
 /** Longer sets measure stamina more than strength, so further reps add nothing to the estimate. */
 export const MOST_REPS_COUNTED = 20;
@@ -9,7 +10,7 @@ export function estimatedMax(
   { actualLoad, actualReps }: Pick<PlannedSet, 'actualLoad' | 'actualReps'>,
   exercise: Exercise,
 ): number | null {
-  if (exercise.measure !== 'reps' || exercise.loadStep === 0) return null;
+  if (exercise.measure !== 'reps' || !isLoaded(exercise)) return null;
   if (!actualLoad || !actualReps) return null;
   if (actualReps === 1) return actualLoad;
   return actualLoad * (1 + Math.min(actualReps, MOST_REPS_COUNTED) / 30);

@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button, FieldError, Notice, Sheet, toast, Txt } from '@/components/ui';
+import type { ExportFile, FileReading } from '@/data/transfer/export-file';
+import { localDateOf } from '@/domain/calendar/dates';
+import { holdingsOf } from '@/domain/progress/holdings';
+import { fullDate } from '@/domain/progress/periods';
+import { useTrainingStore } from '@/store/training';
+import { chooseExport, restoreData } from '@/store/transfer';
+
+import { useTask } from './use-task';
+
+function Contents({ file: { exportedAt, training, archive, chat } }: { file: ExportFile }) {
+  const replaces = useTrainingStore(
+    (state) => state.training !== null || state.archived > 0 || state.status === 'unreadable',
+  );
+  return (
+    <>
+      <Txt>
+        Exported on {fullDate(localDateOf(new Date(exportedAt)))}. It holds your set-up,{' '}
+        {holdingsOf([...archive, training], chat.length)}.
+      </Txt>
+      {replaces && (
+        <Notice
+          tint="caution"
+          icon="warning"
+          text="It replaces the plan, workouts and coach messages on this device."
+        />
+      )}
+      <Txt variant="small" tone="muted">
+        A subscription is not part of the file. Restore that from the store, in Settings.
+      </Txt>
+    </>
+  );
+}
+
+interface Props {
+  /** Draws the control that starts a restore. */
+  children: (start: () => void, busy: boolean) => ReactNode;
+}
+
+/** Choose a file, read what it holds, confirm. */
+export function Restore({ children }: Props) {
+  const [reading, setReading] = useState<FileReading | null>(null);
+  const [choosing, setChoosing] = useState(false);
+  const task = useTask();
+
+  async function choose() {
+    setChoosing(true);
+    task.reset();
+    const chosen = await chooseExport();
+    setChoosing(false);
+    if (chosen) setReading(chosen);
+  }
+
+  const close = () => {
+    if (!task.busy) setReading(null);
+  };
+
+  const restore = (file: ExportFile) =>
+    task.run(async () => {
+      await restoreData(file);
+      setReading(null);
+      toast('Your data is restored');
+    });
+
+  return (
+    <>
+      {children(choose, choosing)}
+      {reading && (
+        <Sheet
+          visible
+          onClose={close}
+          title={reading.kind === 'valid' ? 'Restore this file?' : 'Nothing was restored'}
+          footer={
+            <>
+              {reading.kind === 'valid' ? (
+                <Button title="Restore" busy={task.busy} onPress={() => restore(reading.file)} />
+              ) : (
+                <Button title="Choose another file" busy={choosing} onPress={choose} />
+              )}
+              <Button title="Cancel" kind="secondary" disabled={task.busy} onPress={close} />
+            </>
+          }
+        >
+          {task.failed && (
+            <FieldError message="The file could not be stored, and nothing was changed. The device may be full: free some space, then try again." />
+          )}
+          {reading.kind === 'valid' ? (
+            <Contents file={reading.file} />
+          ) : (
+            <Txt role="alert">{reading.message}</Txt>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Button, Txt } from '@/components/ui';
+import { retrySaves, storageHealth } from '@/data/local/save-queue';
+import { COLUMN_WIDTH, space, tints } from '@/theme';
+
+import { useTask } from './use-task';
+
+/** Pushes the screen down instead of covering it, so that a workout can go on beneath. */
+export function StorageBanner() {
+  const { saveFailed, unreadable } = useStore(storageHealth);
+  const retry = useTask();
+  if (!saveFailed && unreadable !== 'untold') return null;
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>
+      <View role="alert" aria-live="assertive" style={styles.row}>
+        <Txt variant="small" maxFontSizeMultiplier={1.3} style={styles.words}>
+          {saveFailed
+            ? 'Not saved yet. Keep the app open, free some space and retry.'
+            : 'A stored record could not be read and is kept aside. Your plan is fine.'}
+        </Txt>
+        {saveFailed ? (
+          <Button title="Retry" compact busy={retry.busy} onPress={() => retry.run(retrySaves)} />
+        ) : (
+          <Button
+            title="OK"
+            kind="secondary"
+            compact
+            onPress={() => storageHealth.setState({ unreadable: 'told' })}
+          />
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { backgroundColor: tints.caution.soft },
+  row: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { useEffect, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+
+import { retrySaves } from '@/data/local/save-queue';
+import { loadTraining, useTrainingStore } from '@/store/training';
+import { colors } from '@/theme';
+
+import { StorageBanner } from './StorageBanner';
+import { UnreadablePage } from './UnreadablePage';
+
+/** Shows the app once its records are loaded, and tells the user when storage fails. */
+export function StorageGate({ children }: { children: ReactNode }) {
+  const status = useTrainingStore((state) => state.status);
+  const fault = useTrainingStore((state) => state.fault);
+
+  useEffect(() => {
+    if (status === 'loading') void loadTraining();
+  }, [status]);
+
+  useEffect(() => {
+    // Leaving is the last chance to save, and coming back is when space may have been freed.
+    const subscription = AppState.addEventListener('change', () => void retrySaves());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <View style={styles.gate}>
+      {status === 'ready' && <StorageBanner />}
+      {status === 'ready' && children}
+      {fault && <UnreadablePage fault={fault} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ gate: { flex: 1, backgroundColor: colors.page } });

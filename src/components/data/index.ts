@@ -1,0 +1,3 @@
+export { DataSection } from './DataSection';
+export { RestoreButton } from './RestoreButton';
+export { StorageGate } from './StorageGate';

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { Card, Txt } from '@/components/ui';
+import { catalogue } from '@/data/seed';
+import type { LocalDate } from '@/domain/calendar/dates';
+import type { Estimate } from '@/domain/progress/digest';
+import { strengthSeries } from '@/domain/progress/series';
+import type { Units } from '@/domain/training/types';
+
+import { LiftPicker } from './LiftPicker';
+import { StrengthChart } from './StrengthChart';
+
+interface Props {
+  lifts: Map<string, Estimate[]>;
+  from: LocalDate;
+  units: Units;
+}
+
+export function StrengthCard({ lifts, from, units }: Props) {
+  const [chosen, setChosen] = useState('');
+  const ids = [...lifts.keys()];
+  const id = lifts.has(chosen) ? chosen : ids[0];
+  return (
+    <Card title="Estimated one-rep max">
+      {id === undefined ? (
+        <Txt tone="muted">
+          This chart is for lifts with a weight. Bodyweight work, bands and holds show in your
+          weekly sets.
+        </Txt>
+      ) : (
+        <>
+          <LiftPicker ids={ids} value={id} onChange={setChosen} />
+          <StrengthChart
+            series={strengthSeries(lifts.get(id) ?? [], from)}
+            exercise={catalogue.exercise(id)}
+            units={units}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

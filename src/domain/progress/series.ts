@@ -1,0 +1,86 @@
+import { plusDays, type LocalDate } from '@/domain/calendar/dates';
+import { MUSCLES, type Muscle } from '@/domain/catalogue/vocabulary';
+import { sumOf } from '@/domain/common/lists';
+
+import type { BlockDigest, Estimate, WeekDigest } from './digest';
+import { byPeriod, type Period } from './periods';
+
+export type Span = 'recent' | 'year' | 'all';
+
+/** The first day that a span shows. */
+export const startOf = (span: Span, today: LocalDate): LocalDate =>
+  ({ recent: plusDays(today, -83), year: plusDays(today, -364), all: '' })[span];
+
+// Past these a chart on a phone is a smear, so it moves to longer periods.
+const MOST_POINTS = 60;
+const MOST_COLUMNS = 14;
+
+/** Every lift with its estimates, oldest first. The latest block leads, in its own order. */
+export function liftsIn(digests: readonly BlockDigest[]): Map<string, Estimate[]> {
+  const lifts = new Map<string, Estimate[]>();
+  for (const digest of [...digests].reverse()) {
+    for (const { exerciseId, estimates } of digest.lifts)
+      lifts.set(exerciseId, [...estimates, ...(lifts.get(exerciseId) ?? [])]);
+  }
+  return lifts;
+}
+
+export interface StrengthSeries {
+  period: Period;
+  /** The best estimate of each period, oldest first. */
+  points: Estimate[];
+}
+
+export function strengthSeries(estimates: readonly Estimate[], from: LocalDate): StrengthSeries {
+  const shown = estimates.filter(([on]) => on >= from);
+  const period = shown.length > MOST_POINTS ? 'month' : 'day';
+  const points = byPeriod(shown, ([on]) => on, period).map((group) =>
+    group.reduce((best, estimate) => (estimate[1] > best[1] ? estimate : best)),
+  );
+  return { period, points };
+}
+
+/** The weeks of every block that have begun, or were trained ahead of time, oldest first. */
+export const weeksSoFar = (digests: readonly BlockDigest[], today: LocalDate): WeekDigest[] =>
+  digests
+    .flatMap((digest) => digest.weeks)
+    .filter((week) => week.done + week.skipped > 0 || (week.toDo > 0 && week.startDate <= today));
+
+/** The muscles worked in a week, most sets first. */
+export const setsByMuscle = ({ sets }: WeekDigest): { muscle: Muscle; sets: number }[] =>
+  MUSCLES.map((muscle) => ({ muscle, sets: sets[muscle] ?? 0 }))
+    .filter((row) => row.sets > 0)
+    .sort((a, b) => b.sets - a.sets);
+
+export type Tally = Pick<WeekDigest, 'done' | 'skipped' | 'toDo'>;
+
+export interface Adherence extends Tally {
+  /** Of the sessions that are done or skipped; null before there is one. */
+  percent: number | null;
+  period: Period;
+  columns: (Tally & { date: LocalDate })[];
+}
+
+const tallyOf = (weeks: readonly WeekDigest[]): Tally => ({
+  done: sumOf(weeks, (week) => week.done),
+  skipped: sumOf(weeks, (week) => week.skipped),
+  toDo: sumOf(weeks, (week) => week.toDo),
+});
+
+/** A week counts in the period that it starts in. */
+export function adherenceIn(weeks: readonly WeekDigest[], from: LocalDate): Adherence {
+  const shown = weeks.filter((week) => week.startDate >= from);
+  const groupsBy = (period: Period) => byPeriod(shown, (week) => week.startDate, period);
+  const period =
+    (['week', 'month'] as const).find((each) => groupsBy(each).length <= MOST_COLUMNS) ?? 'year';
+  const total = tallyOf(shown);
+  const settled = total.done + total.skipped;
+  // 100% means every one.
+  const most = total.skipped > 0 ? 99 : 100;
+  return {
+    ...total,
+    percent: settled > 0 ? Math.min(most, Math.round((total.done / settled) * 100)) : null,
+    period,
+    columns: groupsBy(period).map((group) => ({ date: group[0].startDate, ...tallyOf(group) })),
+  };
+}
