@@ -1,0 +1,44 @@
+import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
+import type { Knex } from 'knex';
+import { z } from 'zod';
+
+import type { Stores } from './grant';
+import { saveEntitlement } from './repository';
+
+// Strict, so that nothing else about a user can be sent here by mistake.
+const requestSchema = z.strictObject({
+  installId: z.string().regex(/^[\w-]{1,64}$/, 'must be 1 to 64 letters, digits, - or _'),
+  platform: z.enum(['ios', 'android']),
+  receipt: z.string().regex(/^[!-~]{1,16384}$/, 'must be 1 to 16384 visible ASCII characters'),
+});
+
+export function entitlementRoutes(app: FastifyInstance, db: Knex, stores: Stores) {
+  const handler: RouteHandlerMethod = async (request, reply) => {
+    const body = requestSchema.safeParse(request.body);
+    if (!body.success) {
+      const problems = body.error.issues.map(
+        ({ path, message }) => `${path.join('.') || 'body'}: ${message}`,
+      );
+      return reply.code(400).send({ error: 'badRequest', message: problems.join('; ') });
+    }
+
+    const { installId, platform, receipt } = body.data;
+    const verify = stores[platform];
+    if (!verify) {
+      const message = `This server has no store credentials for ${platform}.`;
+      return reply.code(503).send({ error: 'unavailable', message });
+    }
+
+    const answer = await verify(receipt);
+    if (answer.kind === 'refused') {
+      request.log.info({ platform, reason: answer.reason }, 'receipt refused');
+      return reply.code(422).send({ error: 'refused', message: answer.reason });
+    }
+    await saveEntitlement(db, installId, answer.token, answer.grant);
+    return answer.grant;
+  };
+
+  app.post('/entitlement/verify', handler);
+  // With no accounts, restoring is verifying the store's receipt for a new install.
+  app.post('/entitlement/restore', handler);
+}
