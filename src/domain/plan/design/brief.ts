@@ -84,6 +84,10 @@ export function briefFor(request: DesignRequest, catalogue: Catalogue): Brief {
   };
 }
 
+/** The lifts that a strength goal builds its days around. */
+export const practisedIds = ({ style, signatureExerciseIds }: Archetype): string[] =>
+  style === 'strength' ? signatureExerciseIds.slice(0, 3) : [];
+
 /** The week is a circle: Saturday touches Sunday. */
 export const areAdjacent = (a: number, b: number): boolean =>
   (a + 1) % 7 === b || (b + 1) % 7 === a;

@@ -17,7 +17,7 @@ import {
   REGIONS,
   type Region,
 } from './body-map';
-import { areAdjacent, type Brief } from './brief';
+import { areAdjacent, practisedIds, type Brief } from './brief';
 import {
   SET_LIMITS,
   type Draft,
@@ -29,9 +29,6 @@ import {
 import { isLoadedCompound, prescriptionFor } from './prescription';
 import type { Rated } from './shortlist';
 import { SETS, WEEK } from './weights';
-
-/** A strength goal practises this many of its signature lifts. */
-const PRACTISED_LIFTS = 3;
 
 interface Counters {
   muscles: Record<Muscle, MuscleTally>;
@@ -92,9 +89,7 @@ function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters)
   const direct = hits.filter((hit) => hit.weight === 1).map((hit) => hit.tally);
   const family = FAMILY_OF_PATTERN[exercise.pattern];
   const signature = standing(archetype.signatureExerciseIds, exercise.id);
-  const isPractised =
-    archetype.style === 'strength' &&
-    archetype.signatureExerciseIds.slice(0, PRACTISED_LIFTS).includes(exercise.id);
+  const isPractised = practisedIds(archetype).includes(exercise.id);
   const [, second = 0, ...later] = WEEK.repeat;
   // A heavy pull from the floor is too tiring to be worth seeking twice.
   const again = isPractised && exercise.pattern !== 'hinge' ? WEEK.practice : second;

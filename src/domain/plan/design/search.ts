@@ -75,16 +75,18 @@ function addBest(draft: Draft, day: DraftDay): boolean {
   return commit(draft, best);
 }
 
+const openDays = (draft: Draft) => draft.days.filter((day) => day.isOpen);
+
 /** Gives each day one exercise in turn, so that no day takes the best of everything. */
 function inTurns(days: readonly DraftDay[], add: (day: DraftDay) => boolean): void {
   for (let open = days; open.length > 0;) open = open.filter(add);
 }
 
 /** A first, quick filling at usual numbers of sets. */
-export function sketch(draft: Draft, days: readonly DraftDay[]): void {
+export function sketch(draft: Draft): void {
   const { fewest, mainLift } = SET_LIMITS;
   const fullLifts = Math.floor(draft.daySeconds / 700);
-  inTurns(days, (day) => {
+  inTurns(openDays(draft), (day) => {
     const best: Choice = { placement: null, value: 0 };
     const compoundSets = day.placements.length < fullLifts ? mainLift : fewest;
     for (const option of draft.options)
@@ -107,12 +109,11 @@ function rethink(draft: Draft, placement: Placement, options: readonly Option[])
 
 const movable = (placements: readonly Placement[]) => placements.filter(({ kept }) => !kept);
 
-/** Makes a change, and takes it back unless the week gains by more than `margin`. */
-export function attempt(draft: Draft, change: () => void, margin = WORTHWHILE): boolean {
+/** Makes a change, and takes it back if it fails or unless the week gains by more than `margin`. */
+export function attempt(draft: Draft, change: () => boolean | void, margin = WORTHWHILE): boolean {
   const before = placementsOf(draft);
   const value = valueOf(draft);
-  change();
-  if (valueOf(draft) > value + margin) return true;
+  if (change() !== false && valueOf(draft) > value + margin) return true;
   const after = placementsOf(draft);
   for (const placement of after) if (!before.includes(placement)) remove(draft, placement);
   for (const placement of before) if (!after.includes(placement)) place(draft, placement);
@@ -178,7 +179,7 @@ function repair(draft: Draft, days: readonly DraftDay[]): void {
 
 /** Improves a sketch on its open days. */
 export function refine(draft: Draft): void {
-  const days = draft.days.filter((day) => day.isOpen);
+  const days = openDays(draft);
   for (const placement of movable(placementsOf(draft)).reverse())
     rethink(draft, placement, draft.options);
   inTurns(days, (day) => addBest(draft, day));

@@ -84,7 +84,7 @@ export function meritRater(brief: Brief): (exercise: Exercise) => number {
 }
 
 /** The few best variants of each movement, so that the search is short and meets nothing poor. */
-export function shortlist(brief: Brief): Rated[] {
+export function shortlist(brief: Brief, keptIds: readonly string[] = []): Rated[] {
   const meritOf = meritRater(brief);
   const rated = brief.allowed
     .map((exercise) => ({ exercise, merit: meritOf(exercise) }))
@@ -94,6 +94,7 @@ export function shortlist(brief: Brief): Rated[] {
     const key = exercise.pattern + mainMuscle(exercise);
     const group = groups.get(key) ?? { best: merit, count: 0 };
     groups.set(key, group);
+    if (keptIds.includes(exercise.id)) return true;
     if (merit < group.best - MERIT_SPREAD) return false;
     const isSignature = brief.archetype.signatureExerciseIds.includes(exercise.id);
     return ++group.count <= VARIANTS[KIND_OF_PATTERN[exercise.pattern]] || isSignature;

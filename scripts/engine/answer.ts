@@ -1,0 +1,53 @@
+import { catalogue } from '@/data/seed';
+import { matchGoal } from '@/domain/goal/match';
+import { DEFAULT_SETUP } from '@/domain/training/profile';
+import { platesFor } from '@/domain/weight/plates';
+
+import { buildBlock } from './plan';
+import { requestSchema, type PlanRequest, type Request } from './requests';
+
+const LONGEST_LINE = 100_000;
+
+function plan(request: PlanRequest) {
+  const start = performance.now();
+  const outcome = buildBlock(request);
+  const ms = performance.now() - start;
+  if (outcome.kind === 'nothingSafe') return { block: null, changes: [], notes: outcome.notes, ms };
+  const { block, changes } = outcome.training;
+  return { block, changes, notes: block.notes, ms };
+}
+
+function answer(request: Request): object {
+  switch (request.op) {
+    case 'content':
+      return { exercises: catalogue.exercises, archetypes: catalogue.archetypes };
+    case 'goal':
+      return matchGoal(request.text, catalogue);
+    case 'plan':
+      return plan(request);
+    case 'plates':
+      return platesFor(
+        request.target,
+        request.units,
+        request.pairs ?? DEFAULT_SETUP.plates[request.units],
+      );
+  }
+}
+
+/** The answer to one line of input. A bad request gets `{ error }`, naming the cause. */
+export function answerTo(line: string): object {
+  if (line.length > LONGEST_LINE)
+    return { error: `A request can be ${LONGEST_LINE} characters at most.` };
+  let json: unknown;
+  try {
+    json = JSON.parse(line);
+  } catch {
+    return { error: 'The request is not valid JSON.' };
+  }
+  const parsed = requestSchema.safeParse(json);
+  if (parsed.success) return answer(parsed.data);
+  const causes = parsed.error.issues
+    .slice(0, 3)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message));
+  return { error: causes.join('; ') };
+}

@@ -1,0 +1,46 @@
+import { catalogue } from '@/data/seed';
+import type { LocalDate } from '@/domain/calendar/dates';
+import { newBlock, profileFrom, type BlockOutcome } from '@/domain/plan/new-block';
+import { areaRule } from '@/domain/safety/limits';
+import { DEFAULT_SETUP } from '@/domain/training/profile';
+import type { Context, InjuryRule } from '@/domain/training/types';
+
+import type { PlanRequest } from './requests';
+
+/** A context whose clock and ids follow from the day alone, so that answers repeat exactly. */
+export function contextOn(today: LocalDate): Context {
+  let lastId = 0;
+  return { catalogue, today, now: `${today}T12:00:00.000Z`, newId: () => `id-${++lastId}` };
+}
+
+/** What "Build plan" does with the same choices. */
+export function buildBlock(request: PlanRequest): BlockOutcome {
+  const { archetypeId, units, experience, equipment, trainingDays, sessionMinutes } = request;
+  const { blockedPatterns, blockedExerciseIds } = request;
+  const context = contextOn(request.startDate);
+  const injuries: InjuryRule[] = request.injuryAreas.map((area) =>
+    areaRule(context.newId(), area, [], true),
+  );
+  if (blockedPatterns.length + blockedExerciseIds.length > 0)
+    injuries.push({
+      id: context.newId(),
+      area: 'other',
+      blockedPatterns,
+      blockedExerciseIds,
+      confirmed: true,
+    });
+  const setup = {
+    ...DEFAULT_SETUP,
+    units,
+    experience,
+    equipment,
+    trainingDays,
+    sessionMinutes,
+    injuries,
+  };
+  const goalText = catalogue.archetype(archetypeId).name;
+  return newBlock(
+    { archetypeId, goalText, profile: profileFrom(setup, null, context), previous: null },
+    context,
+  );
+}
