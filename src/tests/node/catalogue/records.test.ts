@@ -1,0 +1,185 @@
+import * as z from 'zod/mini';
+
+import { catalogue } from '@/data/seed';
+import { EQUIPMENT, EQUIPMENT_GROUPS } from '@/domain/catalogue/equipment';
+import { AREAS, LEVELS, MUSCLES, PATTERNS, STRESS_TAGS } from '@/domain/catalogue/vocabulary';
+import { unique } from '@/domain/common/lists';
+
+const { exercises, warmUps, recovery } = catalogue;
+
+const distinct = z.refine((list) => unique(list).length === list.length, 'repeats an entry');
+const setOf = (values) => z.array(z.enum(values)).check(distinct);
+const id = z.string().check(z.regex(/^[a-z]+(-[a-z]+)*$/));
+const name = z.string().check(z.regex(/^[A-Z].{2,35}$/));
+const sentence = z.string().check(z.regex(/^[A-Z][^!]{15,160}\.$/));
+const sentences = z.array(sentence).check(z.minLength(3), distinct);
+const count = z.int().check(z.positive());
+
+const movement = {
+  id,
+  equipment: setOf(EQUIPMENT),
+  alsoPatterns: setOf(PATTERNS),
+  stress: setOf(STRESS_TAGS),
+  alsoAreas: setOf(AREAS),
+};
+const exerciseSchema = z.strictObject({
+  ...movement,
+  name,
+  muscles: z.array(z.strictObject({ muscle: z.enum(MUSCLES), weight: z.literal([0.5, 1]) })),
+  pattern: z.enum(PATTERNS),
+  level: z.enum(LEVELS),
+  tier: z.literal([1, 2, 3]),
+  implement: z.enum([
+    'bodyweight',
+    'band',
+    'barbell',
+    'dumbbell',
+    'dumbbellPair',
+    'kettlebell',
+    'machine',
+  ]),
+  isBarbell: z.boolean(),
+  measure: z.enum(['reps', 'seconds']),
+  repRange: z.tuple([count, count]),
+  loadStep: z.number(),
+  perSide: z.boolean(),
+  easierId: z.nullable(id),
+  harderId: z.nullable(id),
+  cues: sentences,
+});
+const warmUpSchema = z.strictObject({ ...movement, name, readies: setOf(MUSCLES), cue: sentence });
+const recoverySchema = z.strictObject({
+  ...movement,
+  title: name,
+  category: z.enum(['walk', 'mobility', 'foamRolling', 'breathing', 'sleep']),
+  eases: setOf(MUSCLES),
+  steps: sentences,
+  minutes: count,
+  why: sentence,
+});
+
+const idsWhere = (isFaulty) => exercises.filter(isFaulty).map((exercise) => exercise.id);
+const kebab = (text) =>
+  text
+    .toLowerCase()
+    .replace(/’/g, '')
+    .replace(/[^a-z]+/g, '-');
+
+describe.each([
+  ['exercises', exercises, exerciseSchema],
+  ['warm-up moves', warmUps, warmUpSchema],
+  ['recovery items', recovery, recoverySchema],
+])('%s', (_, items, schema) => {
+  it('fit their schema', () => {
+    const faults = items.flatMap((item) =>
+      (schema.safeParse(item).error?.issues ?? []).map(
+        ({ path, code }) => `${item.id} ${path} ${code}`,
+      ),
+    );
+    expect(faults).toEqual([]);
+  });
+
+  it('have unique ids, made from their names', () => {
+    const ids = items.map((item) => item.id);
+    expect(ids).toEqual(unique(items.map((item) => kebab(item.name ?? item.title))));
+  });
+});
+
+describe('an exercise', () => {
+  it('leads with its main target and names a muscle once', () => {
+    const named = (muscles) => unique(muscles.map(({ muscle }) => muscle)).length;
+    expect(
+      idsWhere(({ muscles }) => muscles[0]?.weight !== 1 || named(muscles) < muscles.length),
+    ).toEqual([]);
+  });
+
+  it('has room to progress in its range, and a hold starts within a minute', () => {
+    const most = { reps: 30, seconds: 60 };
+    expect(
+      idsWhere(({ repRange: [low, high], measure }) => high - low < 3 || high > most[measure]),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['bodyweight', [0], null],
+    ['band', [0], ['band', 'miniBand']],
+    ['barbell', [2.5], ['barbell']],
+    ['dumbbell', [1, 2], ['dumbbells']],
+    ['dumbbellPair', [1, 2], ['dumbbells']],
+    ['kettlebell', [4], ['kettlebell']],
+    [
+      'machine',
+      [1.25, 2.5, 5],
+      EQUIPMENT_GROUPS.find(({ title }) => title === 'Machines').equipment,
+    ],
+  ])('with implement %s has the load step and equipment for it', (implement, steps, anyOf) => {
+    const fits = ({ loadStep, equipment, isBarbell }) =>
+      steps.includes(loadStep) &&
+      isBarbell === (implement === 'barbell') &&
+      (anyOf === null || anyOf.some((item) => equipment.includes(item)));
+    expect(idsWhere((exercise) => exercise.implement === implement && !fits(exercise))).toEqual([]);
+  });
+
+  it('does not share its cues with another', () => {
+    expect(unique(exercises.map(({ cues }) => cues.join()))).toHaveLength(exercises.length);
+  });
+
+  it('is never an assisted lift, whose number would fall with progress', () => {
+    expect(idsWhere((exercise) => /assisted/i.test(exercise.name))).toEqual([]);
+  });
+});
+
+describe('ladders', () => {
+  const harder = (exercise) => catalogue.exercise(exercise.harderId);
+
+  it('link both ways', () => {
+    expect(idsWhere((e) => e.harderId && harder(e).easierId !== e.id)).toEqual([]);
+    expect(idsWhere((e) => e.easierId && catalogue.exercise(e.easierId).harderId !== e.id)).toEqual(
+      [],
+    );
+  });
+
+  it('keep to one pattern and climb one level at most', () => {
+    const climb = (e) => LEVELS.indexOf(harder(e).level) - LEVELS.indexOf(e.level);
+    expect(
+      idsWhere(
+        (e) => e.harderId && (harder(e).pattern !== e.pattern || ![0, 1].includes(climb(e))),
+      ),
+    ).toEqual([]);
+  });
+
+  const rungsFrom = (exercise) =>
+    exercise.harderId ? [exercise, ...rungsFrom(harder(exercise))] : [exercise];
+
+  it('have a bottom rung, so none is a loop', () => {
+    expect(exercises.filter((e) => !e.easierId).flatMap(rungsFrom)).toHaveLength(exercises.length);
+  });
+
+  it.each([
+    'half-squat',
+    'wall-supported-split-squat',
+    'wall-hip-hinge',
+    'glute-bridge',
+    'wall-push-up',
+    'wall-pike-press',
+    'knee-plank',
+  ])('lead a beginner five rungs from %s without equipment', (start) => {
+    const rungs = rungsFrom(catalogue.exercise(start));
+    expect(rungs[0].level).toBe('new');
+    expect(rungs.length).toBeGreaterThanOrEqual(5);
+    expect(rungs.flatMap((rung) => rung.equipment)).toEqual([]);
+  });
+});
+
+describe('equipment', () => {
+  it('is in the checklist exactly once', () => {
+    expect(EQUIPMENT_GROUPS.flatMap((group) => group.equipment).sort()).toEqual(
+      [...EQUIPMENT].sort(),
+    );
+  });
+
+  it('is asked about only if something uses it', () => {
+    const used = unique([...exercises, ...recovery].flatMap((item) => item.equipment));
+    expect(used.sort()).toEqual([...EQUIPMENT].sort());
+  });
+});
