@@ -1,7 +1,43 @@
-import { Page } from '@/components/ui';
+import { router } from 'expo-router';
+
+import { Agenda } from '@/components/home/Agenda';
+import { LatestReasons } from '@/components/home/LatestReasons';
+import { ReviewPrompt } from '@/components/home/ReviewPrompt';
+import { WeekStrip } from '@/components/home/WeekStrip';
+import { InjuryQuestion } from '@/components/review/InjuryQuestion';
+import { OfferCards } from '@/components/review/OfferCards';
+import { Page, Row, RowGroup } from '@/components/ui';
 import { longDate } from '@/domain/calendar/dates';
+import { weekStrip } from '@/domain/schedule/week-strip';
 import { useToday } from '@/hooks/use-today';
+import { withAccess } from '@/store/entitlement';
+import { useTraining } from '@/store/training';
 
 export default function HomeScreen() {
-  return <Page inTabs title="Today" subtitle={longDate(useToday())} />;
+  const training = useTraining();
+  const today = useToday();
+  return (
+    <Page inTabs title="Today" subtitle={longDate(today)}>
+      <InjuryQuestion />
+      <ReviewPrompt training={training} />
+      <Agenda training={training} />
+      <OfferCards />
+      <WeekStrip days={weekStrip(training, today)} />
+      <LatestReasons changes={training.changes} />
+      <RowGroup>
+        <Row
+          icon="leaf-outline"
+          title="Recovery"
+          detail="Walks, mobility, breathing and sleep"
+          onPress={() => router.navigate('/recovery')}
+        />
+        <Row
+          icon="chatbubble-outline"
+          title="Coach"
+          detail="Ask about your plan"
+          onPress={() => router.navigate('/coach')}
+        />
+      </RowGroup>
+    </Page>
+  );
 }

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/ui';
+import { Chip, ChipGroup, Disclosure } from '@/components/ui';
 import {
   EQUIPMENT,
   EQUIPMENT_GROUPS,
@@ -12,7 +12,6 @@ import { sameMembers } from '@/domain/common/lists';
 import { toggled } from '@/store/setup-answers';
 
 import { Checklist } from './Checklist';
-import { Disclosure } from './Disclosure';
 import type { SectionProps } from './form';
 import { Question } from './Question';
 import { equipmentList } from './wording';

@@ -1,8 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, Touch, Txt } from '@/components/ui';
 import { space } from '@/theme';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Touch } from './Touch';
+import { Txt } from './Txt';
 
 interface Props {
   title: string;

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { BlockPreview } from '@/components/onboarding/BlockPreview';
+import { NothingSafe } from '@/components/onboarding/NothingSafe';
+import { StepBar } from '@/components/onboarding/StepBar';
+import { stepBack, ToStart } from '@/components/onboarding/ToStart';
+import { Button, ConfirmSheet, FieldError, Page } from '@/components/ui';
+import { catalogue } from '@/data/seed';
+import { startDraft, useDraft } from '@/store/draft';
+import { useTrainingStore } from '@/store/training';
+
+export default function PreviewScreen() {
+  const preview = useDraft((draft) => draft.preview);
+  const replacing = useTrainingStore((state) => state.training?.block.status === 'active');
+  const [step, setStep] = useState<'reading' | 'asking' | 'saving' | 'failed'>('reading');
+
+  // Starting the block clears the draft, so this is also the way on to Home.
+  if (!preview) return <ToStart />;
+
+  const { outcome, profile } = preview;
+  const frame = { back: stepBack, bar: <StepBar step={3} /> };
+  if (outcome.kind === 'nothingSafe') {
+    return (
+      <Page
+        {...frame}
+        title="No safe plan yet"
+        footer={<Button title="Change set-up" onPress={stepBack} />}
+      >
+        <NothingSafe notes={outcome.notes} profile={profile} />
+      </Page>
+    );
+  }
+
+  const start = async () => {
+    setStep('saving');
+    if (!(await startDraft())) setStep('failed');
+  };
+  return (
+    <Page
+      {...frame}
+      title="Your four weeks"
+      subtitle={catalogue.archetype(outcome.training.block.archetypeId).name}
+      footer={
+        <>
+          {step === 'failed' && (
+            <FieldError message="The plan could not be saved. Free some space on this device, then tap Start again." />
+          )}
+          <Button
+            title="Start"
+            busy={step === 'saving'}
+            onPress={replacing ? () => setStep('asking') : start}
+          />
+        </>
+      }
+    >
+      <BlockPreview training={outcome.training} />
+      <ConfirmSheet
+        visible={step === 'asking'}
+        title="End your current block?"
+        message="Its remaining sessions are dropped. Your finished workouts and your weights are kept."
+        confirm="End it and start this one"
+        cancel="Not now"
+        onConfirm={start}
+        onClose={() => setStep('reading')}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { Notice } from '@/components/ui';
+import { isRepeated } from '@/domain/schedule/reflow';
+import { agendaFor } from '@/domain/schedule/today';
+import type { Training } from '@/domain/training/types';
+import { useDayContext } from '@/hooks/use-today';
+
+import { BlockEnd } from './BlockEnd';
+import { OnHold } from './OnHold';
+import { RestDay } from './RestDay';
+import { TrainingDay } from './TrainingDay';
+
+/** What there is to do today. */
+export function Agenda({ training }: { training: Training }) {
+  const agenda = agendaFor(training, useDayContext());
+  if (agenda.kind === 'blockOver') return <BlockEnd training={training} />;
+  if (agenda.kind === 'nothingSafe') return <OnHold />;
+  return (
+    <>
+      {isRepeated(agenda.week) && (
+        <Notice
+          tint="done"
+          icon="refresh"
+          title={`Week ${agenda.week.index} repeats, with fresh dates`}
+        />
+      )}
+      {agenda.kind === 'restDay' || agenda.kind === 'restFirst' ? (
+        <RestDay agenda={agenda} training={training} />
+      ) : (
+        <TrainingDay session={agenda.session} week={agenda.week} profile={training.profile} />
+      )}
+    </>
+  );
+}

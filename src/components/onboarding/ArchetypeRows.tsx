@@ -1,0 +1,17 @@
+import { Row, RowGroup } from '@/components/ui';
+import type { Archetype } from '@/domain/catalogue/types';
+
+interface Props {
+  archetypes: readonly Archetype[];
+  onPick: (archetypeId: string) => void;
+}
+
+export function ArchetypeRows({ archetypes, onPick }: Props) {
+  return (
+    <RowGroup>
+      {archetypes.map(({ id, name, summary }) => (
+        <Row key={id} title={name} detail={summary} onPress={() => onPick(id)} />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+
+import { EquipmentSection } from '@/components/setup/EquipmentSection';
+import { ExperienceSection } from '@/components/setup/ExperienceSection';
+import { InjurySection } from '@/components/setup/InjurySection';
+import { ScheduleSection } from '@/components/setup/ScheduleSection';
+import { WeightSection } from '@/components/setup/WeightSection';
+import { Button, Page } from '@/components/ui';
+import { buildPreview, keepAnswers, useDraft } from '@/store/draft';
+import type { SetupAnswers } from '@/store/setup-answers';
+import { space } from '@/theme';
+
+import { StepBar } from './StepBar';
+import { stepBack } from './ToStart';
+
+export function SetupForm() {
+  const [defaultValues] = useState(() => useDraft.getState().answers);
+  const mentioned = useDraft((draft) => draft.mentionedAreas);
+  const { control, handleSubmit, subscribe } = useForm<SetupAnswers>({
+    defaultValues,
+    mode: 'onChange',
+  });
+  const scroller = useRef<ScrollView>(null);
+  const form = useRef<View>(null);
+  const schedule = useRef<View>(null);
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keepAnswers(values) }),
+    [subscribe],
+  );
+
+  const showSchedule = () =>
+    form.current &&
+    schedule.current?.measureLayout(form.current, (_, y) => scroller.current?.scrollTo({ y }));
+
+  const build = () =>
+    handleSubmit(
+      (answers) => {
+        Keyboard.dismiss();
+        keepAnswers(answers);
+        buildPreview();
+        router.navigate('/onboarding/preview');
+      },
+      (errors) => (errors.availability ? showSchedule() : scroller.current?.scrollToEnd()),
+    )();
+
+  return (
+    <Page
+      back={stepBack}
+      bar={<StepBar step={2} />}
+      title="Your set-up"
+      scrollRef={scroller}
+      footer={<Button title="Build plan" onPress={build} />}
+    >
+      <View ref={form} collapsable={false} style={styles.form}>
+        <EquipmentSection control={control} />
+        <InjurySection control={control} mentioned={mentioned} />
+        <View ref={schedule} collapsable={false}>
+          <ScheduleSection control={control} />
+        </View>
+        <ExperienceSection control={control} />
+        <WeightSection control={control} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.xl } });

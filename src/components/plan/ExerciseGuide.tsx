@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Icon, Sheet, Txt } from '@/components/ui';
+import { catalogue } from '@/data/seed';
+import { EQUIPMENT_LABELS } from '@/domain/catalogue/equipment';
+import { MUSCLE_LABELS } from '@/domain/catalogue/labels';
+import { listOf } from '@/domain/common/words';
+import type { PlannedSet, Profile } from '@/domain/training/types';
+import { space } from '@/theme';
+
+import { Figures } from './Figures';
+import { loadWanted } from './wording';
+
+interface Props {
+  set: PlannedSet;
+  profile: Profile;
+  onClose: () => void;
+}
+
+/** One planned exercise: its targets, its cues and what it needs. */
+export function ExerciseGuide({ set, profile, onClose }: Props) {
+  const exercise = catalogue.exercise(set.exerciseId);
+  const load = loadWanted(set, exercise, profile);
+  const muscles = listOf(exercise.muscles.map(({ muscle }) => MUSCLE_LABELS[muscle]));
+  const kit = listOf(exercise.equipment.map((item) => EQUIPMENT_LABELS[item].toLowerCase()));
+  return (
+    <Sheet visible title={exercise.name} onClose={onClose}>
+      <Txt tone="muted">
+        Works your {muscles}. {kit ? `You need: ${kit}.` : 'Needs no equipment.'}
+      </Txt>
+      <Card>
+        <Figures
+          figures={[
+            {
+              value: String(set.targetReps),
+              label: `${exercise.measure} ${exercise.perSide ? 'each side' : 'to aim for'}`,
+            },
+            ...(load ? [{ value: load, label: 'weight' }] : []),
+            { value: `${set.restSec} s`, label: 'rest' },
+          ]}
+        />
+      </Card>
+      <Card title="How to do it">
+        {exercise.cues.map((cue) => (
+          <View key={cue} style={styles.cue}>
+            <Icon name="checkmark" tone="done" />
+            <Txt style={styles.words}>{cue}</Txt>
+          </View>
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1 },
+});

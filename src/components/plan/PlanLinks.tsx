@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+
+import { Row, RowGroup } from '@/components/ui';
+import { counted } from '@/domain/common/words';
+import { reviewStatus } from '@/domain/progression/review';
+import type { Training } from '@/domain/training/types';
+import { useToday } from '@/hooks/use-today';
+import { withAccess } from '@/store/entitlement';
+import { useTrainingStore } from '@/store/training';
+
+export const openReview = () => router.navigate('/review');
+
+export const planNewGoal = () => withAccess('newBlock', () => router.navigate('/onboarding/goal'));
+
+export function PlanLinks({ training }: { training: Training }) {
+  const today = useToday();
+  const earlier = useTrainingStore((state) => state.archived);
+  return (
+    <RowGroup title="This block">
+      {reviewStatus(training, today) !== 'none' && (
+        <Row
+          icon="clipboard-outline"
+          title="Weekly review"
+          detail="Say how it felt, and the plan adapts"
+          onPress={openReview}
+        />
+      )}
+      <Row
+        icon="git-branch-outline"
+        title="What changed, and why"
+        detail="Every change, with its reason"
+        onPress={() => router.navigate('/reasons')}
+      />
+      {earlier > 0 && (
+        <Row
+          icon="time-outline"
+          title="Earlier blocks"
+          detail={`Your workouts from ${counted(earlier, 'block')}`}
+          onPress={() => router.navigate('/history')}
+        />
+      )}
+      <Row
+        icon="add"
+        title="Start a new block"
+        detail={
+          training.workout ? 'Finish your workout first' : 'Four new weeks, with your weights kept'
+        }
+        disabled={training.workout !== null}
+        onPress={planNewGoal}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,36 @@
+import { Segmented, Txt } from '@/components/ui';
+import { capitalise, counted } from '@/domain/common/words';
+import { countedSets } from '@/domain/training/sessions';
+import type { Week, WeekIndex } from '@/domain/training/types';
+
+import { WEEK_PURPOSE } from './wording';
+
+interface Props {
+  weeks: readonly Week[];
+  shown: Week;
+  onChange: (index: WeekIndex) => void;
+}
+
+export function WeekTabs({ weeks, shown, onChange }: Props) {
+  return (
+    <>
+      <Segmented
+        tabs
+        label="Weeks"
+        options={weeks.map(({ index, type }) => ({
+          value: index,
+          title: `Week ${index}`,
+          detail: capitalise(type),
+        }))}
+        value={shown.index}
+        onChange={onChange}
+      />
+      <Txt variant="small" tone="muted">
+        <Txt variant="label" testID="week-sets">
+          {counted(shown.sessions.flatMap(countedSets).length, 'set')}.
+        </Txt>{' '}
+        {WEEK_PURPOSE[shown.type]}
+      </Txt>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+
+import { Row } from '@/components/ui';
+import { catalogue } from '@/data/seed';
+import { counted } from '@/domain/common/words';
+import type { Session } from '@/domain/training/types';
+import { sessionTotals } from '@/domain/workout/totals';
+
+import { shortDate } from './wording';
+
+interface Props {
+  session: Session;
+  /** Only for an earlier block. */
+  blockId?: string;
+}
+
+/** A finished workout, which opens its Summary. */
+export function WorkoutRow({ session, blockId }: Props) {
+  const { sets } = sessionTotals(session, catalogue);
+  return (
+    <Row
+      icon="checkmark"
+      tint="done"
+      title={session.name}
+      detail={`Done ${shortDate(session.loggedOn ?? session.date)} · ${counted(sets, 'set')}`}
+      onPress={() =>
+        router.navigate({
+          pathname: '/workout/summary/[sessionId]',
+          params: { sessionId: session.id, ...(blockId && { block: blockId }) },
+        })
+      }
+    />
+  );
+}

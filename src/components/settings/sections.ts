@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import { EquipmentSection } from '@/components/setup/EquipmentSection';
+import { ExperienceSection } from '@/components/setup/ExperienceSection';
+import type { SectionProps } from '@/components/setup/form';
+import { InjurySection } from '@/components/setup/InjurySection';
+import { ScheduleSection } from '@/components/setup/ScheduleSection';
+import { WeightSection } from '@/components/setup/WeightSection';
+import { equipmentList, shortList, singlesOf } from '@/components/setup/wording';
+import type { IconName } from '@/components/ui';
+import { MONDAY_FIRST, weekdayName } from '@/domain/calendar/dates';
+import { EQUIPMENT_PRESETS } from '@/domain/catalogue/equipment';
+import { AREA_LABELS, LEVEL_LABELS } from '@/domain/catalogue/labels';
+import { sameMembers } from '@/domain/common/lists';
+import { capitalise } from '@/domain/common/words';
+import { formatLoad } from '@/domain/weight/units';
+import type { SetupAnswers } from '@/store/setup-answers';
+
+export interface Section {
+  id: 'equipment' | 'schedule' | 'injuries' | 'experience' | 'units';
+  title: string;
+  icon: IconName;
+  Fields: ComponentType<SectionProps>;
+  summary: (answers: SetupAnswers) => string;
+}
+
+/** The parts of the set-up, each with a page of its own. */
+export const SECTIONS: readonly Section[] = [
+  {
+    id: 'equipment',
+    title: 'Equipment',
+    icon: 'barbell-outline',
+    Fields: EquipmentSection,
+    summary: ({ equipment }) =>
+      EQUIPMENT_PRESETS.find((preset) => sameMembers(preset.equipment, equipment))?.label ??
+      equipmentList(equipment),
+  },
+  {
+    id: 'schedule',
+    title: 'Schedule',
+    icon: 'calendar-outline',
+    Fields: ScheduleSection,
+    summary: ({ availability: { trainingDays, sessionMinutes } }) => {
+      const days = MONDAY_FIRST.filter((day) => trainingDays.includes(day));
+      return `${days.map((day) => weekdayName(day).slice(0, 3)).join(', ')} · ${sessionMinutes} min`;
+    },
+  },
+  {
+    id: 'injuries',
+    title: 'Injuries',
+    icon: 'bandage-outline',
+    Fields: InjurySection,
+    summary: (answers) =>
+      shortList([...answers.areas.map((area) => AREA_LABELS[area]), ...singlesOf(answers)]) ||
+      'None',
+  },
+  {
+    id: 'experience',
+    title: 'Experience',
+    icon: 'ribbon-outline',
+    Fields: ExperienceSection,
+    summary: ({ experience }) => capitalise(LEVEL_LABELS[experience]),
+  },
+  {
+    id: 'units',
+    title: 'Units and weights',
+    icon: 'scale-outline',
+    Fields: WeightSection,
+    summary: ({ units, heaviestDumbbell, equipment }) => {
+      const name = units === 'kg' ? 'Kilograms' : 'Pounds';
+      return typeof heaviestDumbbell === 'number' && equipment.includes('dumbbells')
+        ? `${name} · dumbbells up to ${formatLoad(heaviestDumbbell, units)}`
+        : name;
+    },
+  },
+];
+
+export const editSetup = (section: Section['id']) =>
+  router.navigate({ pathname: '/settings/[section]', params: { section } });
+
+export const backToSettings = () =>
+  router.canGoBack() ? router.back() : router.replace('/settings');
