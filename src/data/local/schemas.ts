@@ -30,7 +30,8 @@ const instant = z.iso.datetime();
 const weekday = whole(0, 6);
 const weekIndex = z.literal([1, 2, 3, 4]);
 const area = z.enum(AREAS);
-const load = z.nullable(between(0, MAX_LOAD_KG + TOLERANCE));
+const kg = between(0, MAX_LOAD_KG + TOLERANCE);
+const load = z.nullable(kg);
 const seconds = between(0, 24 * HOUR);
 /** Reps, or the seconds of a hold. */
 const reps = whole(0, HOUR);
@@ -66,7 +67,7 @@ const profile = z.object({
       confirmed: z.boolean(),
     }),
   ),
-  heaviestDumbbell: load,
+  heaviestDumbbell: z.nullable(kg.check(z.positive())),
   plates: z.object({ kg: platePairs, lb: platePairs }),
   earnedExerciseIds: z.array(exerciseId),
   createdAt: instant,

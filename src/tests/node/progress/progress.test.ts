@@ -1,0 +1,145 @@
+import { ticksAround } from '@/components/progress/axis';
+import { catalogue } from '@/data/seed';
+import { plusDays } from '@/domain/calendar/dates';
+import { digestOf } from '@/domain/progress/digest';
+import { estimatedMax } from '@/domain/progress/one-rep-max';
+import {
+  adherenceIn,
+  liftsIn,
+  setsByMuscle,
+  startOf,
+  strengthSeries,
+  weeksSoFar,
+} from '@/domain/progress/series';
+import { refresh } from '@/domain/schedule/refresh';
+import { nextSession, sessionsOf, withSession } from '@/domain/training/sessions';
+import { skipSession } from '@/domain/workout/lifecycle';
+import { contextAt } from '@/tests/support/context';
+import { playSession, trainingWith } from '@/tests/support/training';
+
+const digest = ({ block }) => digestOf(block, catalogue);
+const adherenceOn = (today, ...trainings) =>
+  adherenceIn(weeksSoFar(trainings.map(digest), today), '');
+const skipNext = (training, on) =>
+  skipSession(nextSession(training.block).id)(training, contextAt(on));
+
+test.each([
+  ['back-squat', 100, 6, 120],
+  ['back-squat', 100, 1, 100],
+  ['back-squat', 60, 20, 100],
+  ['back-squat', 60, 100, 100],
+  ['dumbbell-curl', 10, 15, 15],
+  ['back-squat', 100, 0, null],
+  ['back-squat', 0, 5, null],
+  ['push-up', 10, 12, null],
+  ['plank', null, 60, null],
+  ['farmers-carry', 30, 40, null],
+])('%s at %s kg for %s estimates %s', (id, actualLoad, actualReps, expected) => {
+  const estimate = estimatedMax({ actualLoad, actualReps }, catalogue.exercise(id));
+  expect(estimate && Number(estimate.toFixed(6))).toBe(expected);
+});
+
+test('a session gives its best set on the day it was done, and only logged sets count', () => {
+  const fresh = trainingWith();
+  const [session] = sessionsOf(fresh.block);
+  const set = (exerciseId, actualLoad, actualReps) => ({
+    ...session.items[0],
+    exerciseId,
+    actualLoad,
+    actualReps,
+    completedAt: actualReps && '2027-01-05T10:00:00.000Z',
+  });
+  const items = [
+    set('bench-press', 100, 3),
+    set('bench-press', 90, 9),
+    set('bench-press', 80, 6),
+    set('back-squat', null, null),
+  ];
+  const { lifts, weeks } = digest(
+    withSession(fresh, session.id, { items, loggedOn: '2027-01-05' }),
+  );
+  expect(lifts).toEqual([{ exerciseId: 'bench-press', estimates: [['2027-01-05', 117]] }]);
+  expect(setsByMuscle(weeks[0])).toEqual([
+    { muscle: 'chest', sets: 3 },
+    { muscle: 'shoulders', sets: 1.5 },
+    { muscle: 'triceps', sets: 1.5 },
+  ]);
+});
+
+test('lifts join across blocks in date order, the latest block’s first', () => {
+  const lifts = liftsIn([
+    { lifts: ['deadlift', 'back-squat'].map((id) => ({ exerciseId: id, estimates: [['a', 1]] })) },
+    { lifts: [{ exerciseId: 'back-squat', estimates: [['b', 2]] }] },
+  ]);
+  expect([...lifts.keys()]).toEqual(['back-squat', 'deadlift']);
+  expect(lifts.get('back-squat').flat()).toEqual(['a', 1, 'b', 2]);
+});
+
+test('a span keeps its own days, and a long one shows the best of each month', () => {
+  const daily = Array.from({ length: 90 }, (_, day) => [plusDays('2027-01-01', day), day % 40]);
+  expect(startOf('recent', '2027-03-31')).toBe('2027-01-07');
+  expect(strengthSeries(daily, '2027-03-30')).toEqual({ period: 'day', points: daily.slice(88) });
+  expect(strengthSeries(daily, startOf('all', '2027-03-31'))).toEqual({
+    period: 'month',
+    points: [daily[30], daily[39], daily[79]],
+  });
+});
+
+describe('adherence', () => {
+  const oneDone = playSession(trainingWith(), '2027-01-04');
+
+  test('is done out of done and skipped; weeks ahead are left out', () => {
+    const training = playSession(skipNext(oneDone, '2027-01-06'), '2027-01-08');
+    expect(adherenceOn('2027-01-11', training)).toMatchObject({
+      percent: 67,
+      columns: [
+        { date: '2027-01-04', done: 2, skipped: 1, toDo: 0 },
+        { date: '2027-01-11', done: 0, skipped: 0, toDo: 3 },
+      ],
+    });
+  });
+
+  test('does not count a reflowed session as a miss', () => {
+    const training = refresh(oneDone, contextAt('2027-01-25'));
+    expect(sessionsOf(training.block).map(({ status }) => status)).toContain('reflowed');
+    expect(adherenceOn('2027-01-25', training)).toMatchObject({ percent: 100, skipped: 0 });
+  });
+
+  test('leaves out what an abandoned block never reached', () => {
+    const abandoned = { block: { ...oneDone.block, status: 'abandoned' } };
+    expect(adherenceOn('2027-03-01', abandoned).columns).toEqual([
+      { date: '2027-01-04', done: 1, skipped: 0, toDo: 0 },
+    ]);
+  });
+
+  test('has no figure before a first workout', () => {
+    expect(adherenceOn('2027-01-04', trainingWith()).percent).toBeNull();
+  });
+
+  test.each([
+    [14, 'week', 14],
+    [52, 'month', 12],
+    [520, 'year', 10],
+  ])('shows %i weeks by %s, and one skip is never 100%', (count, period, columns) => {
+    const weeks = Array.from({ length: count }, (_, index) => ({
+      startDate: plusDays('2027-01-04', index * 7),
+      done: 4,
+      skipped: index === 0 ? 1 : 0,
+      toDo: 0,
+    }));
+    const adherence = adherenceIn(weeks, '');
+    expect(adherence).toMatchObject({ period, done: count * 4, skipped: 1 });
+    expect(adherence.columns).toHaveLength(columns);
+    expect(adherence.percent).toBeLessThan(100);
+  });
+});
+
+test.each([
+  [0, 1, [0, 1]],
+  [0, 4, [0, 1, 2, 3, 4]],
+  [0, 18, [0, 5, 10, 15, 20]],
+  [114, 132, [110, 115, 120, 125, 130, 135]],
+  [5, 5, [5, 6]],
+])('an axis from %d to %d has round ticks', (low, high, ticks) => {
+  expect(ticksAround(low, high)).toEqual(ticks);
+});
