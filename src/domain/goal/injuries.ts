@@ -1,7 +1,7 @@
 import type { Area } from '@/domain/catalogue/vocabulary';
 import { unique } from '@/domain/common/lists';
-import type { Part } from '@/domain/language/body';
-import type { Hurt } from '@/domain/language/hurt';
+import { isPart, type Part } from '@/domain/language/body';
+import { isHurt, type Hurt } from '@/domain/language/hurt';
 import { anyOf, type Found } from '@/domain/language/phrasebook';
 import { isBreak, PAUSE } from '@/domain/language/words';
 
@@ -9,9 +9,6 @@ import type { GoalMeaning } from './lexicon';
 
 type Mention = Found<GoalMeaning>;
 type PartMention = Found<Part>;
-
-const isPart = (found: Mention): found is PartMention => found.meaning.kind === 'part';
-const isHurt = (found: Mention): found is Found<Hurt> => found.meaning.kind === 'hurt';
 
 /** The most words between a hurt and its part: "pain in my left knee". */
 const REACH = 4;

@@ -1,6 +1,6 @@
 import type { Catalogue } from '@/domain/catalogue/types';
 import type { Area } from '@/domain/catalogue/vocabulary';
-import { isBodySense } from '@/domain/language/body';
+import { inBodySense } from '@/domain/language/body';
 import { anyOf, type Found } from '@/domain/language/phrasebook';
 import { isBreak, PAUSE, STOP } from '@/domain/language/words';
 
@@ -124,9 +124,7 @@ export function readGoal(
 ): { wishes: Wish[]; injuryAreas: Area[] } {
   const lexicon = goalLexicon(catalogue);
   const stems = lexicon.read(text);
-  const found = lexicon
-    .scan(stems)
-    .filter(({ meaning, start, end }) => meaning.kind !== 'part' || isBodySense(stems, start, end));
+  const found = inBodySense(lexicon.scan(stems), stems);
   const { areas, unscored } = findInjuries(found, stems);
   const clauses = clausesOf(
     found.filter((mention) => !unscored.has(mention)),

@@ -1,6 +1,6 @@
 import type { Area, Muscle } from '@/domain/catalogue/vocabulary';
 
-import { anyOf, type Entry } from './phrasebook';
+import { anyOf, type Entry, type Found } from './phrasebook';
 import { isBreak } from './words';
 
 export interface Part {
@@ -135,8 +135,20 @@ function meansTheBody(stems: readonly string[], at: number): boolean {
 const owns = anyOf('my|a|bigger|rounder|firmer|better|nice|toned|round|firm|perky|that|the');
 
 /** Whether the part found at this place is really a part of the body. */
-export function isBodySense(stems: readonly string[], start: number, end: number): boolean {
+function isBodySense(stems: readonly string[], start: number, end: number): boolean {
   if (end - start > 1) return true;
   if (stems[start] === 'back') return meansTheBody(stems, start);
   return stems[start] !== 'behind' || owns(stems[start - 1]);
 }
+
+/** The phrases found, without the parts that are used in another sense. */
+export const inBodySense = <Meaning extends { kind: string }>(
+  found: readonly Found<Meaning>[],
+  stems: readonly string[],
+): Found<Meaning>[] =>
+  found.filter(
+    ({ meaning, start, end }) => meaning.kind !== 'part' || isBodySense(stems, start, end),
+  );
+
+export const isPart = (found: Found<{ kind: string }>): found is Found<Part> =>
+  found.meaning.kind === 'part';

@@ -1,6 +1,6 @@
 import type { Area } from '@/domain/catalogue/vocabulary';
 
-import type { Entry } from './phrasebook';
+import type { Entry, Found } from './phrasebook';
 
 export interface Hurt {
   kind: 'hurt';
@@ -85,3 +85,6 @@ export const HURTS: readonly Entry<Hurt | Condition>[] = [
   condition('knee', 'acl|mcl|pcl|meniscus|patellofemoral, runners|jumpers|bum knee'),
   condition('ankle', 'achilles|fasciitis, shin splints, plantar'),
 ];
+
+export const isHurt = (found: Found<{ kind: string }>): found is Found<Hurt> =>
+  found.meaning.kind === 'hurt';

@@ -94,6 +94,10 @@ const SPELT_OUT = new Map(
     payn: 'pain',
     ake: 'ache',
     num: 'numb',
+    soar: 'sore',
+    pane: 'pain',
+    hart: 'heart',
+    brethe: 'breathe',
     gloot: 'glutes',
   }),
 );

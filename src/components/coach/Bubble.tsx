@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Txt } from '@/components/ui';
+import { urgencyOf } from '@/domain/coach/reply';
+import type { ChatMessage } from '@/store/chat';
+import { colors, radius, space, tints } from '@/theme';
+
+const WARNINGS = {
+  emergency: { title: 'Get help now', icon: 'warning', tint: tints.accent },
+  pain: { title: 'Stop and rest', icon: 'medkit-outline', tint: tints.caution },
+} as const;
+
+export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>) {
+  const mine = role === 'user';
+  const urgency = mine ? null : urgencyOf(text);
+  const warning = urgency && WARNINGS[urgency];
+  return (
+    <View
+      testID={`${role}-message`}
+      style={[
+        styles.bubble,
+        mine ? styles.mine : styles.coach,
+        warning && { backgroundColor: warning.tint.soft, borderColor: warning.tint.strong },
+      ]}
+    >
+      {warning && (
+        <View style={styles.warning}>
+          <Icon name={warning.icon} size={18} color={warning.tint.strong} />
+          <Txt variant="strong" style={{ color: warning.tint.strong }}>
+            {warning.title}
+          </Txt>
+        </View>
+      )}
+      <Txt accessibilityLabel={`${mine ? 'You' : 'Coach'}: ${text}`} style={mine && styles.myText}>
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    gap: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  mine: { backgroundColor: colors.navy, borderColor: colors.navy, borderBottomRightRadius: 4 },
+  coach: { backgroundColor: colors.card, borderColor: colors.border, borderBottomLeftRadius: 4 },
+  myText: { color: colors.white },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,66 @@
+import { Chat, defaultTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { loadChat, loadEarlierChat, useChatStore, type ChatMessage } from '@/store/chat';
+import { colors, space, typeStyles } from '@/theme';
+
+import { Bubble } from './Bubble';
+import { Greeting, StarterStrip } from './Starters';
+
+const USER = { id: 'user' };
+
+const THEME: Theme = {
+  ...defaultTheme,
+  colors: { ...defaultTheme.colors, background: colors.page, primary: colors.coral },
+  fonts: {
+    ...defaultTheme.fonts,
+    dateDividerTextStyle: { ...typeStyles.caption, color: colors.muted },
+  },
+};
+
+const toListItem = ({ id, role, text, createdAt }: ChatMessage): MessageType.Text => ({
+  id,
+  type: 'text',
+  author: { id: role },
+  text,
+  createdAt: Date.parse(createdAt),
+});
+
+const renderBubble = ({ message }: { message: MessageType.Any }) =>
+  message.type === 'text' && (
+    <Bubble role={message.author.id === USER.id ? 'user' : 'coach'} text={message.text} />
+  );
+
+export function Conversation() {
+  const loaded = useChatStore((state) => state.loaded);
+  const messages = useChatStore((state) => state.messages);
+  const firstPage = useChatStore((state) => state.firstPage);
+  useEffect(() => {
+    if (!loaded) void loadChat();
+  }, [loaded]);
+
+  if (messages.length === 0) return loaded ? <Greeting /> : null;
+  return (
+    <Chat
+      user={USER}
+      messages={messages.map(toListItem).reverse()}
+      theme={THEME}
+      dateFormat="D MMMM YYYY"
+      timeFormat="HH:mm"
+      usePreviewData={false}
+      renderBubble={renderBubble}
+      isLastPage={firstPage === 0}
+      onEndReached={loadEarlierChat}
+      // The library's composer follows the keyboard on iOS only. Ours is the page's footer.
+      customBottomComponent={() => <StarterStrip />}
+      onSendPress={() => undefined}
+      flatListProps={{ contentContainerStyle: styles.list, keyboardShouldPersistTaps: 'handled' }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Replaces the library's padding for the home bar, which the page already keeps clear of.
+  list: { flexGrow: 1, paddingRight: space.xs },
+});

@@ -1,0 +1,16 @@
+import { MUSCLE_LABELS } from '@/domain/catalogue/labels';
+import type { Muscle } from '@/domain/catalogue/vocabulary';
+import { listOf } from '@/domain/common/words';
+
+/** Joins the pieces that apply, with a blank line between them. */
+export const paragraphs = (...pieces: (string | false | null | undefined)[]): string =>
+  pieces.filter(Boolean).join('\n\n');
+
+export const bullets = (lines: readonly string[]): string =>
+  lines.map((line) => `• ${line}`).join('\n');
+
+export const numbered = (lines: readonly string[]): string =>
+  lines.map((line, at) => `${at + 1}. ${line}`).join('\n');
+
+export const musclesText = (muscles: readonly Muscle[]): string =>
+  listOf(muscles.map((muscle) => MUSCLE_LABELS[muscle]));

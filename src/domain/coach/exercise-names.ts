@@ -1,0 +1,89 @@
+import type { Catalogue, Exercise } from '@/domain/catalogue/types';
+import { sumOf } from '@/domain/common/lists';
+import { lazyFor } from '@/domain/language/lazy';
+import { phrasebook, type Entry, type Found } from '@/domain/language/phrasebook';
+import { stem, wordsOf } from '@/domain/language/words';
+
+/** Gym names that are no part of a catalogue name, with the exercise that they mean. */
+const NICKNAMES: Record<string, string> = {
+  'bench-press': 'flat|barbell bench press?',
+  'incline-bench-press': 'incline bench|benching',
+  'back-squat': 'squatting, barbell squat',
+  deadlift: 'deadlifting|deads, conventional deadlift',
+  'romanian-deadlift': 'romanians, stiff leg|legged deadlift',
+  'overhead-press': 'military|strict press',
+  'bulgarian-split-squat': 'bulgarians',
+  'barbell-row': 'barbell bent over row',
+  'dumbbell-curl': 'biceps curl',
+  'cable-pushdown': 'triceps push down',
+  'barbell-lying-triceps-extension': 'skull crusher',
+  'machine-leg-curl': 'lying|seated leg|hamstring curl',
+  'lateral-raise': 'side|lat raise, laterals',
+  'farmers-carry': 'farmers walk',
+  'bodyweight-squat': 'air squat',
+  'ab-wheel-rollout': 'ab wheel|roller',
+  'machine-chest-press': 'chest press machine?',
+};
+
+/** Last words of names that are too everyday to mean an exercise on their own. */
+const NEEDS_MORE = new Set(
+  'up down through apart over out hold walk tap drop lift morning sit stand march pump slide rotation dog bug angel hop kick drag deck hang raise twist'.split(
+    ' ',
+  ),
+);
+
+export interface Naming {
+  exercise: Exercise;
+  /** False when only the end of the name was given: "squat" for Back squat. */
+  whole: boolean;
+}
+
+/** Each name with its shorter endings: "one arm dumbbell row", "dumbbell row", "row". */
+function namesOf(exercise: Exercise): Entry<Naming>[] {
+  const words = wordsOf(exercise.name);
+  const whole = { exercise, whole: true };
+  const ending = { exercise, whole: false };
+  const nickname = NICKNAMES[exercise.id];
+  const endings = words
+    .map((_, from) => words.slice(from))
+    .slice(1)
+    .filter(([first = '', second]) =>
+      second ? first.length > 2 && first !== 'and' : !NEEDS_MORE.has(stem(first)),
+    );
+  return [
+    [words.join(' '), whole],
+    ...(nickname ? [[nickname, whole] as const] : []),
+    ...(exercise.id.endsWith('bench-press') ? [['bench|benching', ending] as const] : []),
+    ...endings.map((rest): Entry<Naming> => [rest.join(' '), ending]),
+  ];
+}
+
+export const exerciseBook = lazyFor(({ exercises }: Catalogue) =>
+  phrasebook(exercises.flatMap(namesOf)),
+);
+
+/**
+ * The exercise that the first name in a message means. A whole name is taken at its word. A short
+ * one, or "my deadlift", means the user's own exercise, or else the staple that they may do.
+ */
+export function namedExercise(
+  found: readonly Found<Naming>[],
+  stems: readonly string[],
+  isPlanned: (exercise: Exercise) => boolean,
+  isOpen: (exercise: Exercise) => boolean,
+): Exercise | null {
+  const [first] = found;
+  if (!first) return null;
+  const options = found.filter(({ start }) => start === first.start).map(({ meaning }) => meaning);
+  // "Kettlebell" in "kettlebell lunge" picks among the lunges.
+  const before = stems.slice(Math.max(0, first.start - 2), first.start);
+  const rank = ({ exercise, whole }: Naming) =>
+    16 * sumOf(wordsOf(exercise.name), (word) => Number(before.includes(stem(word)))) +
+    8 * Number(whole && before.at(-1) !== 'my') +
+    5 * Number(isPlanned(exercise)) +
+    Number(whole) +
+    2 * Number(isOpen(exercise)) -
+    exercise.tier / 2 -
+    exercise.name.length / 100;
+  return options.reduce((best, option) => (rank(option) > rank(best) ? option : best)).exercise;
+}

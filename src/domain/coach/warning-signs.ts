@@ -1,0 +1,123 @@
+import type { Entry } from '@/domain/language/phrasebook';
+
+// Model-written, and not clinically validated. In doubt, a phrase belongs here.
+
+export interface Sign {
+  kind: 'emergency' | 'crisis' | 'unwell' | 'pain';
+}
+
+const sign = (kind: Sign['kind'], ...groups: string[]): Entry<Sign> => [groups.join(), { kind }];
+
+const CHEST = 'chest|heart|sternum|breastbone';
+const SQUEEZE =
+  'pain|painful|hurt|hurting|ache|aching|tight|tightness|tightening|tightens|tightened|pressure|' +
+  'squeezing|squeezed|crushing|crushed|heaviness|discomfort|constricted|stabbing|clenching|vice';
+const WENT = 'went|goes|going|gone|turned|turning|turns';
+const CANT =
+  'cant|couldnt|unable|hard|struggling|struggle|trouble|difficulty|difficult|barely|hardly';
+const URINE = 'urine|pee|piss|wee|peeing|pissing|weeing|peed|urinating';
+const DARK = 'dark|darker|brown|brownish|black|cola|coke|tea|coffee|red|blood|bloody|rusty';
+const NUMB = 'numb|numbness|tingling|tingly';
+const SADDLE = 'groin|crotch|saddle|genitals|privates|perineum';
+
+const HEART = `${CHEST} .. ${SQUEEZE}, ${SQUEEZE}|heavy feeling|sensation? in|across|around|inside|behind|under|through|over|near my|the? left|right|upper? ${CHEST},
+  ${SQUEEZE} in|on the? left|right|middle|centre|center side? of my|the ${CHEST}, ${SQUEEZE} on|of my|the ${CHEST},
+  tight|painful|aching|crushing ${CHEST}, ${SQUEEZE} in|down .. and my? ${CHEST},
+  ${CHEST} feels|felt|is|was|went|got|gets really|very|so|all? heavy|funny|weird|strange,
+  elephant|sitting|sat|standing|band .. my ${CHEST}, heart attack, cardiac arrest, angina|palpitations|arrhythmia,
+  heart|heartbeat|pulse .. skipping|skips|skipped|fluttering|flutters|irregular|irregularly|erratic|uneven,
+  heart|heartbeat|pulse .. racing, heart|heartbeat|pulse .. wont|doesnt|isnt|hasnt slow|slowing|slowed|settle|stop|calm|come,
+  irregular|racing|erratic|fluttering heart|heartbeat|pulse, ${SQUEEZE}|spreading|radiating .. jaw and .. arm,
+  spreading|spreads|radiating|radiates|going|shooting .. jaw, arm .. jaw, jaw .. arm, cold sweat, clammy`;
+
+const FAINTING = `faint|fainted|fainting|feinted|unconscious|unresponsive|collapsed|blackout|syncope|seizure|convulsing|convulsions,
+  pass|passed|passing|black|blacked|blacking|whited|greyed|grayed|conked out, keeled over,
+  lost|lose|losing|loss of? consciousness, woke|came up|round|to on the floor|ground, knocked myself|me? out,
+  everything|vision|room|world .. ${WENT} all? black|dark|white|grey|gray`;
+
+const BREATHING = `${CANT} .. breathe|breathing, cant|couldnt|barely|hardly breath,
+  ${CANT} to? catch|catching|get|getting|take .. breath|air, short|shortness of breath,
+  breathless|breathlessness|gasping|wheezing|wheezy|suffocating|choking, fighting|struggling for breath|air,
+  still|very|unusually|suddenly|so .. out of breath, out of breath .. rest|resting|sitting|still|lying|reason,
+  breathing is|feels .. hard|difficult|laboured|labored, not|isnt|stopped breathing, asthma attack,
+  lips .. blue, blue lips, throat .. closing|swelling|swollen|tight, hurts|painful|pain to|when i? breathe,
+  cough|coughing|coughed|vomiting|vomited|throwing|threw|spitting up? blood`;
+
+const HEAD = `sudden|suddenly|severe|worst|thunderclap|blinding|explosive|splitting|excruciating|unbearable|massive|intense|terrible|horrible|awful|violent .. headache|migraine,
+  sudden|suddenly|severe|worst|blinding|explosive|splitting|excruciating|unbearable|intense .. head pain|ache,
+  sudden|severe|worst|blinding|explosive|excruciating|intense .. pain .. head|skull,
+  headache .. sudden|suddenly|nowhere|severe|worst|unbearable|instantly|excruciating|thunderclap,
+  head|skull .. exploding|explode|exploded|splitting|burst|bursting, thunderclap|concussion|concussed|aneurysm,
+  hit|banged|smacked|cracked my head, dropped|fell|landed .. on my head|throat|face`;
+
+const STROKE = `a|mini stroke, stroke signs|symptoms, slur|slurred|slurring|slurry|paralysed|paralyzed|paralysis,
+  face|mouth|smile|eyelid|lip .. droop|drooping|drooped|droopy|numb|lopsided|sagging|dropped|crooked,
+  droopy|drooping|numb|lopsided face|mouth|smile, facial droop|drooping|numbness,
+  ${CANT} to? speak|speaking|talk|talking|see|seeing properly|clearly|straight|right|normally,
+  cant|couldnt|trouble|difficulty speak|speaking, ${CANT} .. words, speech|words .. garbled|jumbled|wrong|muddled|funny|weird|mixed,
+  one|left|right side|half .. ${NUMB}|weak|limp|dead|paralysed, ${NUMB}|weakness .. one|left|right side of my body|face,
+  ${NUMB}|weakness|weak on|down one|my left|right? side, half my|of .. body|face,
+  cant|couldnt feel|move my left|right? arm|leg|face|side|feet, arm|leg .. suddenly .. weak|dead|limp,
+  sudden|suddenly .. weakness|confusion|confused|blind|blurry|blurred,
+  lost|lose|losing|loss .. vision|sight, double|blurred|blurry vision, seeing double, cant see out`;
+
+const NERVES_AND_KIDNEYS = `${NUMB} .. ${SADDLE}, ${SADDLE} .. ${NUMB}, ${NUMB} between my legs, cauda equina,
+  lost|lose|losing|loss|no|cant .. control .. bladder|bowel, bladder|bowel control|trouble|problem|issue,
+  cant|couldnt|unable|trouble|difficulty|struggling to? pee|wee|piss|urinate|peeing|urinating,
+  wet|wetting|soiled|peed|pissed myself, incontinent|incontinence, cant feel .. ${SADDLE}|bladder|pee,
+  ${URINE} .. ${DARK}, ${DARK} coloured|colored|in? my|the? ${URINE}, rhabdo|rhabdomyolysis,
+  bone .. sticking|poking, wont|cant stop bleeding, ambulance|999|911, call 112`;
+
+export const SIGNS: readonly Entry<Sign>[] = [
+  sign('emergency', HEART, FAINTING, BREATHING, HEAD, STROKE, NERVES_AND_KIDNEYS),
+  sign(
+    'crisis',
+    `suicide|suicidal, kill|killing|harm|harming myself, end|ending my life, end it all, self harm,
+     want to die|disappear, want to hurt myself, dont want to live|be alive|anymore`,
+  ),
+  sign(
+    'unwell',
+    `dizzy|dizziness|lightheaded|woozy|vertigo|nausea|nauseous|nauseated|queasy|vomit|vomited|vomiting,
+     puke|puked|puking|headache|migraine|fever|feverish|unwell|nosebleed|bleeding|flu|covid|giddy,
+     light headed, throw|threw|throwing up, feel|feeling|felt|im|am really|very|so|a? bit? sick|ill,
+     see|seeing|saw stars|spots, room|head .. spinning|spins|spun|pounding|pounds, out of breath, head rush`,
+  ),
+  sign(
+    'pain',
+    `push|pushing|pushed|power|powering|train|training|work|working|lift|lifting|fight|grind|play through it|this|that,
+     push|pushing|power|powering through, tough|toughing|walk it out|off, grin and bear, no pain no gain,
+     painkiller|ibuprofen|paracetamol|advil|tylenol|naproxen|nurofen|voltaren|aspirin|codeine|cortisone,
+     physio|physiotherapist|chiropractor|osteopath|crutches|sling|splint|blister, ice|icing it|my, pain killer,
+     shoots|shooting|shot|radiates|radiating|zaps|zings down|up|through|into|along, electric shock|jolt|feeling,
+     heard|felt|hear|feel a|an|something|it loud|sharp|small|little|weird? pop|snap|crack|rip|tear|crunch|click|ping|give|go|pull|zing|jolt|stab,
+     something .. popped|snapped|ripped|tore|cracked|gave|clicked|pinged|twanged, pulled|tore|strained a|my? muscle|something,
+     cant|couldnt|barely|hardly walk|stand|straighten|kneel|move, cant|couldnt put|bear any? weight on,
+     cant|couldnt lift|raise|bend|turn my .. arm|leg|knee|elbow|head|neck, lost|losing|no feeling|sensation,
+     dropped .. on my, it really? kills|pinches|stings, something feels|felt|is really? wrong|off`,
+  ),
+];
+
+/** Two things that are an emergency together, wherever in a message they stand. */
+export const NERVE_WORDS = `${NUMB}|needles|sciatica`;
+export const BLADDER_WORDS = `${URINE}|urinate|bladder|bowel|toilet`;
+
+/** Everyday uses of alarming words. They are blanked out before the signs are looked for. */
+export const HARMLESS = `chest press|fly|day|workout|exercise|session|work|machine|supported|volume|sets|dip|training|up|out|proud,
+  bar|barbell|weight|dumbbell|kettlebell|it|elbows|knees .. touch|touches|hit|hits|against|to|at my|the chest,
+  keep|keeping|stay|staying|get|hold|brace|squeeze my|the|your? upper? core|back|abs|lats|glutes|body|grip? tight|stiff,
+  no|zero|without any? chest|knee|back|shoulder|joint? pain|injury|discomfort|soreness at? all?, pain|injury free,
+  nothing hurts, not in any? pain, dont have any? pain|injury, not injured|hurt|sore,
+  wouldnt|would|will|does|wont .. hurt my gains|progress|results|plan, wouldnt|would|cant|couldnt it? hurt to,
+  hurt|hurting|kill|killing my gains|progress|results, pain in the ass|arse|butt to, a pain to, killing it,
+  avoid|prevent|avoiding|preventing getting|an? injury|injured|hurt, injury prevention,
+  push|pushing|power|drive|driving through my|the|your? whole|front? heels|feet|foot|floor|midfoot|toes|legs|palms|hands|plateau,
+  push through a|the|this|my? plateau|sticking, stiff leg|legged, bad to|if|at|idea|form|habit|thing|day|night|sleep, trouble sleeping|feeling|activating, my bad,
+  bad|good for my|the|your? lower? knees|back|shoulders|joints, foam roll|rolled|rolling|roller, back off,
+  lock|locking|locks out|my|the, when|how|should .. to|i breathe, stroke of, back|breast|swim|swimming stroke,
+  no problem|issue|trouble, tight on time, tight schedule, sick of, heart rate zone|monitor, pass out of`;
+
+/** Ordinary muscle soreness, and the words that make it more than ordinary. */
+export const SORENESS_WORDS = 'sore|soreness|doms|stiff|stiffness|tender|tight|tightness';
+export const SEVERE_WORDS =
+  'very|really|super|extremely|severe|severely|insanely|incredibly|badly|terribly|worse|sharp|' +
+  'still|weeks|month|sudden|suddenly|left|right';
