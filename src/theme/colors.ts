@@ -66,3 +66,13 @@ export const tints = {
   neutral: { strong: colors.muted, soft: colors.track },
 } as const;
 export type Tint = keyof typeof tints;
+
+/** Plates by size, after the colours of competition plates. */
+export const plateColors = {
+  red: { fill: colors.coral, text: colors.white },
+  blue: { fill: '#2563D9', text: colors.white },
+  yellow: { fill: '#F5C542', text: colors.navy },
+  green: { fill: colors.done, text: colors.white },
+  white: { fill: colors.page, text: colors.navy },
+  steel: { fill: colors.mutedOnNavy, text: colors.navy },
+} as const;

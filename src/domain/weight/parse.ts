@@ -23,6 +23,7 @@ const plainText = (text: string) =>
 
 /** Why this weight cannot be logged, or null. */
 export function loadProblem(kg: number, units: Units): string | null {
+  if (Number.isNaN(kg)) return 'Enter a weight.';
   if (kg < 0) return 'A weight cannot be less than 0.';
   if (kg <= MAX_LOAD_KG) return null;
   return `The most you can enter is ${fromKg(MAX_LOAD_KG, units)} ${units}.`;

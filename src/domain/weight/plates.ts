@@ -64,3 +64,13 @@ export function platesFor(target: number, units: Units, pairs: PlatePairs): Plat
     .at(-1) ?? { perSide: [], loaded: BAR[units] };
   return { ...best, remainder: Math.max(0, Math.round((target - best.loaded) * 100) / 100) };
 }
+
+/** Past this many pairs of one size, the user has plenty. */
+const MOST_COUNTED = 4;
+
+/** One pair more or fewer of a size, along the scale none, 1 to 4, unlimited. */
+export function withPairsStepped(pairs: PlatePairs, size: number, direction: 1 | -1): PlatePairs {
+  const { [size]: owned = MOST_COUNTED + 1, ...others } = pairs;
+  const count = Math.max(0, owned + direction);
+  return count > MOST_COUNTED && direction > 0 ? others : { ...others, [size]: count };
+}

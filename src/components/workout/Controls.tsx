@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Icon, Touch, Txt, type IconName } from '@/components/ui';
+import { colors, radius, space } from '@/theme';
+
+import { MAX_TEXT_SCALE, useSizes } from './sizes';
+
+export interface Action {
+  title: string;
+  label?: string;
+  /** Without it the button is disabled. */
+  onPress?: () => void;
+}
+
+export interface MainAction extends Action {
+  icon?: IconName;
+  /** Grey, for an action that the user is not being urged to take. */
+  calm?: boolean;
+}
+
+/** The foot of the player. The main button stays one element, so a screen reader keeps its place. */
+export function Controls({ main, others }: { main: MainAction; others: Action[] }) {
+  const sizes = useSizes();
+  return (
+    <View style={styles.controls}>
+      <Touch
+        label={main.title}
+        onPress={main.onPress}
+        style={[styles.main, main.calm && styles.calm, { minHeight: sizes.main }]}
+      >
+        {main.icon && <Icon name={main.icon} size={24} />}
+        <Txt variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.mainTitle}>
+          {main.title}
+        </Txt>
+      </Touch>
+      <View style={styles.others}>
+        {others.map((action) => (
+          <Button
+            key={action.title}
+            {...action}
+            kind="secondary"
+            compact
+            disabled={!action.onPress}
+            style={styles.other}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    gap: space.sm,
+  },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.hero,
+    backgroundColor: colors.coral,
+  },
+  calm: { backgroundColor: colors.navyBorder },
+  mainTitle: { fontSize: 20, lineHeight: 26 },
+  others: { flexDirection: 'row', gap: space.sm },
+  other: { flex: 1, borderWidth: 0, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Controls, type Action, type MainAction } from './Controls';
+import { Announce } from './feedback';
+import { Stage } from './Stage';
+import { TapGuard } from './TapGuard';
+
+interface Props {
+  /** Names what is on screen. A change slides the content in and holds off a double tap. */
+  view: string;
+  announcement: string;
+  main: MainAction;
+  others: Action[];
+  onSwipeLeft?: () => void;
+  onSwipeRight?: () => void;
+  /** A sheet is over it, whose closing tap must not fall through to the buttons. */
+  covered: boolean;
+  children: ReactNode;
+}
+
+/** The player under its top bar: the content, and the buttons at the thumb. */
+export function Frame({ announcement, main, others, covered, ...stage }: Props) {
+  return (
+    <>
+      <Announce text={announcement} />
+      <Stage {...stage} />
+      <TapGuard view={`${stage.view} ${covered}`}>
+        <Controls main={main} others={others} />
+      </TapGuard>
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import { catalogue } from '@/data/seed';
+import { swapOptions } from '@/domain/plan/swap';
+import { isLogged } from '@/domain/training/sessions';
+import type { Rest, Session, Training } from '@/domain/training/types';
+import { isLoaded } from '@/domain/weight/units';
+import { setStep } from '@/domain/workout/draft';
+import { entryOf, type Entry } from '@/domain/workout/log';
+import { lastLoggedPosition, type Position } from '@/domain/workout/position';
+import { isBigJump } from '@/domain/workout/prefill';
+import { skipRest } from '@/domain/workout/rest';
+import { holdCaption, isHolding, startHold, stopHold, type Timer } from '@/domain/workout/timer';
+import { undoSet, undoTarget } from '@/domain/workout/undo';
+import { describeNext, describePosition, describeSets, spokenTime } from '@/domain/workout/wording';
+import { contextNow } from '@/services/context';
+import { withAccess } from '@/store/entitlement';
+import { act } from '@/store/training';
+import { editDraft } from '@/store/workout-draft';
+
+import { ExerciseHeading } from './ExerciseHeading';
+import { Frame } from './Frame';
+import { RestView } from './RestView';
+import { SetNumbers } from './SetNumbers';
+import type { OpenSheet } from './sheets/SetSheets';
+import { TimerView } from './TimerView';
+import type { CurrentSet } from './use-current-set';
+import { useStage } from './use-stage';
+
+interface Props {
+  training: Training;
+  session: Session;
+  current: CurrentSet;
+  rest: Rest | null;
+  resting: boolean;
+  covered: boolean;
+  open: (sheet: OpenSheet) => void;
+  onLog: (entry: Entry) => void;
+}
+
+/** The working sets: the set to do, its hold against the clock, or the rest before it. */
+export function Lifting({
+  training,
+  session,
+  current,
+  rest,
+  resting,
+  covered,
+  open,
+  onLog,
+}: Props) {
+  const { exercise, position, entry, usual, hold, edit } = current;
+  const { units } = training.profile;
+  const holdStage = useStage(hold);
+  const place = `${position.index} ${exercise.id}`;
+  const logged = lastLoggedPosition(session);
+  const undoable = undoTarget(training, session, catalogue);
+
+  const done = () => {
+    const { load } = entry;
+    if (isLoaded(exercise) && load === null) open({ kind: 'missingLoad' });
+    else if (load !== null && usual !== null && isBigJump(load, usual, exercise, units))
+      open({ kind: 'bigJump', load, usual });
+    else onLog(entry);
+  };
+  const undo = (target: Position) => {
+    // The set comes back as it was logged, so that only what was wrong needs changing.
+    if (isLogged(target.set))
+      editDraft(setStep(session, target), { ...entryOf(target.set), timer: null });
+    act(undoSet(target));
+  };
+  const swap = () =>
+    open({ kind: 'swap', options: swapOptions(training, exercise.id, contextNow()) });
+  const start = () => {
+    act(skipRest);
+    edit({ timer: startHold(entry.reps, exercise.perSide, Date.now()) });
+  };
+  const stop = (running: Timer) => {
+    const { seconds, timer } = stopHold(running, Date.now());
+    edit({ timer, reps: seconds ?? entry.reps });
+  };
+
+  const onUndo = undoable ? () => undo(undoable) : undefined;
+  const onSkip = () => open({ kind: 'skip' });
+  const others = [
+    { title: 'Undo', onPress: onUndo },
+    { title: 'Swap', onPress: () => withAccess('swap', swap) },
+    { title: 'Skip', onPress: onSkip },
+  ];
+  const numbers = {
+    current,
+    onType: (field: keyof Entry) => open({ kind: 'type', field }),
+    onPlates: () => open({ kind: 'plates' }),
+  };
+
+  if (hold && holdStage !== null) {
+    const caption = holdCaption(hold, holdStage);
+    return (
+      <Frame
+        view={`hold ${place}`}
+        covered={covered}
+        announcement={caption}
+        main={{ title: 'Stop timer', icon: 'stop', calm: true, onPress: () => stop(hold) }}
+        others={others.map(({ title }) => ({ title }))}
+      >
+        <TimerView
+          timer={hold}
+          stage={holdStage}
+          muted={!isHolding(holdStage)}
+          caption={caption}
+          title={exercise.name}
+          text={exercise.cues[0]}
+        />
+      </Frame>
+    );
+  }
+
+  if (rest && resting)
+    return (
+      <Frame
+        view={`rest ${rest.startedAt}`}
+        covered={covered}
+        announcement={`Rest for ${spokenTime(rest.seconds)}. ${describeNext(position, entry, exercise, units)}`}
+        main={{ title: 'Skip rest', calm: true, onPress: () => act(skipRest) }}
+        others={others}
+        onSwipeLeft={() => act(skipRest)}
+        onSwipeRight={onUndo}
+      >
+        <RestView
+          {...numbers}
+          rest={rest}
+          logged={logged}
+          onCorrect={() => logged && open({ kind: 'correct', position: logged })}
+        />
+      </Frame>
+    );
+
+  const lead = hold ? 'Time is up. ' : rest ? 'Rest is over. ' : '';
+  return (
+    <Frame
+      view={`set ${place}`}
+      covered={covered}
+      announcement={`${lead}${describePosition(position, exercise)}, ${describeSets([entry], exercise, units)}`}
+      main={{ title: 'Set done', icon: 'checkmark', onPress: done }}
+      others={others}
+      onSwipeLeft={onSkip}
+      onSwipeRight={onUndo}
+    >
+      <ExerciseHeading current={current} rest={rest} onDetails={() => open({ kind: 'details' })} />
+      <SetNumbers {...numbers} onStartHold={start} />
+    </Frame>
+  );
+}

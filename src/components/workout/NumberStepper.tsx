@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Touch } from '@/components/ui';
+import type { Direction } from '@/domain/workout/draft';
+
+import { BigNumber } from './BigNumber';
+import { Caption } from './Caption';
+import { useSizes } from './sizes';
+import { StepButton } from './StepButton';
+
+const GAP = 2;
+
+interface Props {
+  /** Null while there is no number yet. */
+  text: string | null;
+  size: number;
+  caption: string;
+  labels: { value: string; down: string; up: string };
+  stepped: (direction: Direction) => number | null;
+  onChange: (value: number) => void;
+  onType: () => void;
+  testID: string;
+}
+
+/** A big number between − and +. Tapping the number types it. */
+export function NumberStepper({
+  text,
+  size,
+  caption,
+  labels,
+  stepped,
+  onChange,
+  onType,
+  testID,
+}: Props) {
+  const { width, stepWidth, stepHeight } = useSizes();
+  const button = { width: stepWidth, height: stepHeight };
+  return (
+    <View>
+      <View style={styles.row}>
+        <StepButton
+          label={labels.down}
+          direction={-1}
+          next={stepped(-1)}
+          onChange={onChange}
+          style={button}
+        />
+        <Touch
+          label={labels.value}
+          accessibilityHint="Opens a keypad"
+          onPress={onType}
+          style={styles.number}
+        >
+          <BigNumber
+            testID={testID}
+            text={text ?? '?'}
+            tone={text === null ? 'muted' : 'plain'}
+            size={size}
+            maxWidth={width - 2 * (stepWidth + GAP)}
+          />
+        </Touch>
+        <StepButton
+          label={labels.up}
+          direction={1}
+          next={stepped(1)}
+          onChange={onChange}
+          style={button}
+        />
+      </View>
+      <Caption text={caption} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  number: { flex: 1 },
+});

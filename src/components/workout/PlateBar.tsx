@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Touch, Txt } from '@/components/ui';
+import { unique } from '@/domain/common/lists';
+import type { Units } from '@/domain/training/types';
+import type { Kit } from '@/domain/weight/loadable';
+import { PLATE_SIZES } from '@/domain/weight/plates';
+import { describePlates } from '@/domain/workout/wording';
+import { colors, plateColors } from '@/theme';
+
+import { Caption } from './Caption';
+
+/** More plates than this are drawn once for each size, with a count. */
+const MOST_DRAWN = 6;
+
+const COLOURS: Record<Units, (keyof typeof plateColors)[]> = {
+  kg: ['red', 'blue', 'yellow', 'green', 'white'],
+  lb: ['blue', 'yellow', 'green', 'white'],
+};
+
+interface PlateProps {
+  size: number;
+  units: Units;
+  /** Of the tallest plate. */
+  height: number;
+  count?: number;
+}
+
+export function Plate({ size, units, height, count = 1 }: PlateProps) {
+  const rank = PLATE_SIZES[units].indexOf(size);
+  const { fill, text } = plateColors[COLOURS[units][rank] ?? 'steel'];
+  const fontSize = Math.round(height * 0.25) + 8;
+  const label = { color: text, fontSize: size % 1 ? fontSize - 3 : fontSize, lineHeight: fontSize };
+  const shape = {
+    width: Math.round(height * 0.35) + 20,
+    minHeight: Math.round(height * (1 - rank * 0.08)),
+    backgroundColor: fill,
+  };
+  return (
+    <View style={[styles.plate, shape]}>
+      <Txt testID="plate" variant="number" allowFontScaling={false} style={label}>
+        {size}
+      </Txt>
+      {count > 1 && (
+        <Txt variant="number" allowFontScaling={false} style={[styles.count, { color: text }]}>
+          ×{count}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  load: number;
+  kit: Kit;
+  height: number;
+  /** Opens "Plates I have". */
+  onPress: () => void;
+}
+
+/** One end of the bar, with the plates that make `load`. */
+export function PlateBar({ load, kit, height, onPress }: Props) {
+  const { perSide, caption, spoken, exact } = describePlates(load, kit);
+  const grouped = perSide.length > MOST_DRAWN;
+  return (
+    <Touch
+      testID="plates"
+      label={`${spoken}. Plates I have`}
+      onPress={onPress}
+      style={styles.whole}
+    >
+      <View style={[styles.bar, { height }]}>
+        <View style={styles.shaft} />
+        <View style={styles.collar} />
+        {(grouped ? unique(perSide) : perSide).map((size, index) => (
+          <Plate
+            key={index}
+            size={size}
+            units={kit.units}
+            height={height}
+            count={grouped ? perSide.filter((other) => other === size).length : 1}
+          />
+        ))}
+        <View style={[styles.sleeve, perSide.length === 0 && styles.emptySleeve]} />
+      </View>
+      <Caption text={caption} tone={exact ? 'muted' : 'accent'} />
+    </Touch>
+  );
+}
+
+const steel = { backgroundColor: colors.outline, borderRadius: 2 };
+
+const styles = StyleSheet.create({
+  whole: { gap: 4 },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
+  shaft: { ...steel, width: 28, height: 6, flexShrink: 20, marginRight: -4 },
+  collar: { ...steel, width: 6, height: 22 },
+  sleeve: { ...steel, width: 24, height: 10, flexShrink: 20 },
+  emptySleeve: { width: 96, marginLeft: -4 },
+  plate: { flexShrink: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
+  count: { fontSize: 14, lineHeight: 15 },
+});

@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChangeList } from '@/components/review/ChangeList';
+import { InjuryQuestion } from '@/components/review/InjuryQuestion';
+import { Button, Card, HeroCard, Notice, Page, Txt } from '@/components/ui';
+import { catalogue } from '@/data/seed';
+import { longDate } from '@/domain/calendar/dates';
+import { AREA_LABELS } from '@/domain/catalogue/labels';
+import { unique } from '@/domain/common/lists';
+import { listOf } from '@/domain/common/words';
+import { PAIN_ADVICE } from '@/domain/safety/advice';
+import { isLogged } from '@/domain/training/sessions';
+import type { BlockRecord, Session } from '@/domain/training/types';
+import { exerciseRecords, type Position } from '@/domain/workout/position';
+import { sessionTotals } from '@/domain/workout/totals';
+import { formatVolume } from '@/domain/workout/wording';
+import { useTraining } from '@/store/training';
+import { space } from '@/theme';
+
+import { ExerciseSets } from './ExerciseSets';
+import { CorrectSheet } from './sheets/CorrectSheet';
+import { TapGuard } from './TapGuard';
+
+interface Props {
+  record: BlockRecord;
+  session: Session;
+  /** The workout has just ended, so the way on is Home. */
+  justFinished: boolean;
+}
+
+function Figure({ label, value, unit }: { label: string; value: string; unit?: string }) {
+  return (
+    <View accessible role="group" aria-label={[`${label}:`, value, unit].filter(Boolean).join(' ')}>
+      <Txt variant="figure" maxFontSizeMultiplier={1.2}>
+        {value}
+        {unit ? (
+          <Txt variant="number" tone="muted" maxFontSizeMultiplier={1.2} style={styles.unit}>
+            {' '}
+            {unit}
+          </Txt>
+        ) : null}
+      </Txt>
+      <Txt variant="small" tone="muted">
+        {label}
+      </Txt>
+    </View>
+  );
+}
+
+/** A finished workout. Its sets can be corrected as long as its block is the current one. */
+export function Summary({ record, session, justFinished }: Props) {
+  const { profile, block } = useTraining();
+  const { units } = profile;
+  const [correcting, setCorrecting] = useState<Position | null>(null);
+  const { volumeKg, sets, seconds } = sessionTotals(session, catalogue);
+  const hurt = unique(
+    record.painReports.flatMap(({ sessionId, area }) =>
+      sessionId === session.id ? AREA_LABELS[area] : [],
+    ),
+  );
+  const changes = justFinished
+    ? record.changes.filter(({ createdAt }) => createdAt > (session.startedAt ?? createdAt))
+    : [];
+
+  const done = (
+    <TapGuard view="summary">
+      <Button title="Done" onPress={() => router.dismissTo('/')} />
+    </TapGuard>
+  );
+
+  return (
+    <Page title="Summary" back={!justFinished} footer={justFinished && done}>
+      <HeroCard
+        badge="Workout done"
+        badgeTint="done"
+        title={session.name}
+        detail={longDate(session.loggedOn ?? session.date)}
+      >
+        <View style={styles.figures}>
+          <Figure label="Volume" value={formatVolume(volumeKg, units)} unit={units} />
+          <Figure label="Sets" value={String(sets)} />
+          <Figure
+            label="Duration"
+            value={String(Math.max(1, Math.round(seconds / 60)))}
+            unit="min"
+          />
+        </View>
+      </HeroCard>
+      {hurt.length > 0 && (
+        <Notice
+          tint="caution"
+          icon="medkit"
+          title={`You reported pain in your ${listOf(hurt)}`}
+          text={PAIN_ADVICE}
+        />
+      )}
+      {justFinished && <InjuryQuestion />}
+      {exerciseRecords(session).map(({ exerciseId, behind }) => {
+        const skipped = !behind.some(({ set }) => isLogged(set));
+        return (
+          <ExerciseSets
+            key={exerciseId}
+            exerciseId={exerciseId}
+            positions={skipped ? [] : behind}
+            units={units}
+            aside={skipped ? 'Skipped' : undefined}
+            onCorrect={record.block.id === block.id ? setCorrecting : undefined}
+          />
+        );
+      })}
+      {changes.length > 0 && (
+        <Card title="What changed, and why">
+          <ChangeList changes={changes} />
+        </Card>
+      )}
+      {correcting && (
+        <CorrectSheet
+          sessionId={session.id}
+          position={correcting}
+          ground="light"
+          onClose={() => setCorrecting(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
+  unit: { lineHeight: 42 },
+});

@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, Touch, Txt } from '@/components/ui';
+import { isLogged } from '@/domain/training/sessions';
+import type { Session } from '@/domain/training/types';
+import { colors, radius, space } from '@/theme';
+
+import { MAX_TEXT_SCALE } from './sizes';
+
+interface Props {
+  session: Session;
+  title: string;
+  /** The index of the set on screen, if any. */
+  current?: number;
+  onLeave: () => void;
+  onOverview: () => void;
+  onPain: () => void;
+}
+
+export function TopBar({ session, title, current, onLeave, onOverview, onPain }: Props) {
+  const { items } = session;
+  const logged = items.filter(isLogged).length;
+  return (
+    <View style={styles.whole}>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-down"
+          label="Leave or finish"
+          onPress={onLeave}
+          style={styles.leave}
+        />
+        <Touch
+          label={`${title}. Show the whole workout`}
+          onPress={onOverview}
+          style={styles.middle}
+        >
+          <Icon name="list-outline" size={18} tone="muted" />
+          <Txt tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.title}>
+            {title}
+          </Txt>
+        </Touch>
+        <Touch label="Pain" onPress={onPain} style={styles.pain}>
+          <Icon name="medkit-outline" size={18} />
+          <Txt variant="strong" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            Pain
+          </Txt>
+        </Touch>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={`${logged} of ${items.length} sets done`}
+        style={styles.sets}
+      >
+        {items.map((set, index) => (
+          <View
+            key={index}
+            style={[
+              styles.set,
+              index > 0 && items[index - 1]?.exerciseId !== set.exerciseId && styles.firstSet,
+              isLogged(set) && styles.logged,
+              set.skipped && styles.skipped,
+              index === current && styles.current,
+            ]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  leave: { marginLeft: -10 },
+  middle: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  pain: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.navyBorder,
+  },
+  sets: { flexDirection: 'row', gap: 2 },
+  set: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.navyBorder },
+  firstSet: { marginLeft: space.xs },
+  logged: { backgroundColor: colors.coralOnNavy },
+  skipped: { backgroundColor: colors.navyRaised },
+  current: { backgroundColor: colors.white },
+});

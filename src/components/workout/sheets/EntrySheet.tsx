@@ -1,0 +1,126 @@
+import { useEffect, type ReactNode } from 'react';
+import { Controller, useForm, type ResolverResult } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Sheet, TextField, Txt } from '@/components/ui';
+import type { Exercise } from '@/domain/catalogue/types';
+import { capitalise } from '@/domain/common/words';
+import type { Units } from '@/domain/training/types';
+import { parseLoad, parseReps } from '@/domain/weight/parse';
+import { fromKg, loadUnit } from '@/domain/weight/units';
+import type { Entry } from '@/domain/workout/log';
+import { fonts, space, type GroundName } from '@/theme';
+
+/** Android opens no keyboard for a field that is focused while its sheet is still appearing. */
+const FOCUS_AFTER_MS = 120;
+
+type Typed = Record<keyof Entry, string>;
+
+interface Props {
+  title: string;
+  note?: string;
+  fields: (keyof Entry)[];
+  entry: Entry;
+  exercise: Exercise;
+  units: Units;
+  submit: string;
+  ground?: GroundName;
+  onSubmit: (entry: Entry) => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Types a weight, the reps, or both. */
+export function EntrySheet(props: Props) {
+  const { title, note, fields, entry, exercise, units, submit, ground = 'navy' } = props;
+  const shown: Typed = {
+    load: entry.load === null ? '' : String(fromKg(entry.load, units)),
+    reps: String(entry.reps),
+  };
+
+  const resolver = (typed: Typed): ResolverResult<Typed, Entry> => {
+    // A weight that was left alone keeps its exact value, which the display may have rounded.
+    const untouched =
+      !fields.includes('load') || (entry.load !== null && typed.load === shown.load);
+    const load = untouched
+      ? ({ kind: 'valid', kg: entry.load } as const)
+      : parseLoad(typed.load, units);
+    const reps = parseReps(typed.reps, exercise.measure);
+    if (load.kind === 'valid' && reps.kind === 'valid')
+      return { values: { load: load.kg, reps: reps.reps }, errors: {} };
+    return {
+      values: {},
+      errors: {
+        ...(load.kind === 'invalid' && { load: { type: 'invalid', message: load.message } }),
+        ...(reps.kind === 'invalid' && { reps: { type: 'invalid', message: reps.message } }),
+      },
+    };
+  };
+  const { control, handleSubmit, setFocus } = useForm<Typed, unknown, Entry>({
+    defaultValues: shown,
+    resolver,
+  });
+  const save = handleSubmit((typed) => props.onSubmit(typed));
+
+  const only = fields.length === 1 ? fields[0] : undefined;
+  useEffect(() => {
+    if (!only) return;
+    const timeout = setTimeout(() => setFocus(only), FOCUS_AFTER_MS);
+    return () => clearTimeout(timeout);
+  }, [only, setFocus]);
+
+  const labels: Typed = {
+    load: `Weight in ${loadUnit(units, exercise)}`,
+    reps: capitalise(`${exercise.measure}${exercise.perSide ? ' each side' : ''}`),
+  };
+
+  return (
+    <Sheet
+      visible
+      ground={ground}
+      title={title}
+      onClose={props.onClose}
+      footer={<Button title={submit} onPress={save} />}
+    >
+      <View style={styles.fields}>
+        {fields.map((name) => (
+          <View key={name} style={styles.field}>
+            <Controller
+              control={control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <TextField
+                  ref={field.ref}
+                  label={labels[name]}
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  error={fieldState.error?.message}
+                  inputMode={name === 'load' ? 'decimal' : 'numeric'}
+                  keyboardAppearance={ground === 'navy' ? 'dark' : 'light'}
+                  selectTextOnFocus
+                  maxLength={24}
+                  allowFontScaling={false}
+                  submitBehavior="submit"
+                  onSubmitEditing={save}
+                  style={styles.input}
+                />
+              )}
+            />
+          </View>
+        ))}
+      </View>
+      {note ? (
+        <Txt variant="small" tone="muted">
+          {note}
+        </Txt>
+      ) : null}
+      {props.children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: space.md },
+  field: { flex: 1 },
+  input: { fontFamily: fonts.number, fontSize: 44, textAlign: 'center', paddingVertical: space.xs },
+});

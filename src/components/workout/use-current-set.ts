@@ -1,0 +1,29 @@
+import { catalogue } from '@/data/seed';
+import type { Session, Training } from '@/domain/training/types';
+import { draftedEntry, setStep, type Draft } from '@/domain/workout/draft';
+import type { Position } from '@/domain/workout/position';
+import { lastTime, usualLoad } from '@/domain/workout/prefill';
+import { rampSets } from '@/domain/workout/ramp';
+import { editDraft, useWorkoutDraft } from '@/store/workout-draft';
+
+/** The set that is up next, as the user has adjusted it. */
+export function useCurrentSet(training: Training, session: Session, position: Position) {
+  const { profile } = training;
+  const exercise = catalogue.exercise(position.exerciseId);
+  const step = setStep(session, position);
+  const draft = useWorkoutDraft(step);
+  const entry = draftedEntry(draft, position, exercise, profile);
+  return {
+    position,
+    exercise,
+    profile,
+    entry,
+    hold: draft?.timer ?? null,
+    usual: usualLoad(position, training),
+    last: lastTime(training, exercise.id),
+    ramp: position.earlier.length === 0 ? rampSets(entry.load, exercise, profile) : [],
+    edit: (fields: Omit<Draft, 'step'>) => editDraft(step, fields),
+  };
+}
+
+export type CurrentSet = ReturnType<typeof useCurrentSet>;

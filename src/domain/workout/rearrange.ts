@@ -1,0 +1,40 @@
+import { isToDo, withSession } from '@/domain/training/sessions';
+import type { PlannedSet, Rule } from '@/domain/training/types';
+
+import type { SetRef } from './position';
+import { whileRunning, withSets } from './running';
+
+const skipWhere = (chosen: (set: PlannedSet, index: number) => boolean): Rule =>
+  whileRunning((training, session, context) => {
+    const skips = (set: PlannedSet, index: number) => isToDo(set) && chosen(set, index);
+    if (!session.items.some(skips)) return training;
+    const items = session.items.map((set, at) =>
+      skips(set, at) ? { ...set, skipped: true } : set,
+    );
+    return withSets(training, session, items, context);
+  });
+
+export const skipSet = (ref: SetRef): Rule =>
+  skipWhere((set, index) => index === ref.index && set.exerciseId === ref.exerciseId);
+
+export const skipExercise = (exerciseId: string): Rule =>
+  skipWhere((set) => set.exerciseId === exerciseId);
+
+/** Brings the chosen sets to the front of those still to do. What is behind the user stays put. */
+const doFirst = (chosen: (set: PlannedSet) => boolean): Rule =>
+  whileRunning((training, session) => {
+    const toDo = session.items.filter(isToDo);
+    const items = [
+      ...session.items.filter((set) => !isToDo(set)),
+      ...toDo.filter(chosen),
+      ...toDo.filter((set) => !chosen(set)),
+    ];
+    const unchanged = items.every((set, index) => set === session.items[index]);
+    return unchanged ? training : withSession(training, session.id, { items });
+  });
+
+/** Moves what is left of an exercise to the end, for when its machine is taken. */
+export const doLater = (exerciseId: string): Rule =>
+  doFirst((set) => set.exerciseId !== exerciseId);
+
+export const doNow = (exerciseId: string): Rule => doFirst((set) => set.exerciseId === exerciseId);

@@ -1,0 +1,66 @@
+import { sumOf } from '@/domain/common/lists';
+
+// Holds and the guided warm-up are a row of stages, read from the moment that they started.
+
+export interface Timer {
+  /** In epoch milliseconds. */
+  startedAt: number;
+  /** The seconds of each stage. */
+  stages: number[];
+}
+
+export interface Stage {
+  /** Equal to the number of stages once the timer has run out. */
+  index: number;
+  secondsLeft: number;
+}
+
+export function stageAt({ startedAt, stages }: Timer, nowMs: number): Stage {
+  let elapsed = Math.max(0, Math.floor((nowMs - startedAt) / 1000));
+  for (const [index, seconds] of stages.entries()) {
+    if (elapsed < seconds) return { index, secondsLeft: seconds - elapsed };
+    elapsed -= seconds;
+  }
+  return { index: stages.length, secondsLeft: 0 };
+}
+
+/** The timer with its next stage starting now. */
+export function toNextStage(timer: Timer, nowMs: number): Timer {
+  const behind = timer.stages.slice(0, stageAt(timer, nowMs).index + 1);
+  return { ...timer, startedAt: nowMs - sumOf(behind, (seconds) => seconds * 1000) };
+}
+
+const GET_READY_SECONDS = 5;
+
+/** Each side has a stage to get into position, then the hold. */
+export function startHold(seconds: number, perSide: boolean, nowMs: number): Timer {
+  const side = [GET_READY_SECONDS, seconds];
+  return { startedAt: nowMs, stages: perSide ? [...side, ...side] : side };
+}
+
+export const isHolding = (stageIndex: number): boolean => stageIndex % 2 === 1;
+
+/**
+ * Stops a hold early. `seconds` is what was held, or null if nothing was. Stopping the first of two
+ * sides goes on to the second, for the same time.
+ */
+export function stopHold(
+  timer: Timer,
+  nowMs: number,
+): { seconds: number | null; timer: Timer | null } {
+  const { index, secondsLeft } = stageAt(timer, nowMs);
+  const planned = timer.stages[1] ?? 0;
+  const seconds = isHolding(index) ? planned - secondsLeft : 0;
+  if (seconds === 0) return { seconds: index < 2 ? null : planned, timer: null };
+  if (index === timer.stages.length - 1) return { seconds, timer: null };
+  const shortened = startHold(seconds, true, nowMs - (GET_READY_SECONDS + seconds) * 1000);
+  return { seconds, timer: shortened };
+}
+
+export function holdCaption({ stages }: Timer, stageIndex: number): string {
+  const captions =
+    stages.length > 2
+      ? ['Get ready', 'First side', 'Switch sides', 'Second side']
+      : ['Get ready', 'Hold'];
+  return captions[stageIndex] ?? '';
+}

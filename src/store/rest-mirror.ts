@@ -1,0 +1,83 @@
+import { AppState } from 'react-native';
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+
+import { smallRecord } from '@/data/local/small-record';
+import { catalogue } from '@/data/seed';
+import { runningSession } from '@/domain/training/sessions';
+import type { Training } from '@/domain/training/types';
+import { draftedEntry, setStep } from '@/domain/workout/draft';
+import { currentPosition } from '@/domain/workout/position';
+import { restEndsAt } from '@/domain/workout/rest';
+import { describeNext } from '@/domain/workout/wording';
+import { restTimer } from '@/services/rest-timer';
+import type { Rest } from '@/services/rest-timer/types';
+
+import { onWipe } from './data';
+import { useTrainingStore } from './training';
+import { draftOf, useDraftStore } from './workout-draft';
+
+const hintGiven = smallRecord('rest-hint', z.boolean());
+
+/** Whether to say, this once, that without notifications the timer stays in the app. */
+export const useRestHint = create<{ visible: boolean }>(() => ({ visible: false }));
+export const dismissRestHint = () => useRestHint.setState({ visible: false });
+onWipe(dismissRestHint);
+
+async function askPermission(): Promise<void> {
+  // Android would let us ask again, but the user has answered.
+  if (await hintGiven.read()) return;
+  const answer = await restTimer.requestPermission();
+  if (answer !== 'denied' || !useTrainingStore.getState().training?.workout) return;
+  useRestHint.setState({ visible: true });
+  await hintGiven.write(true);
+}
+
+function lockScreenRest(training: Training | null): Rest | null {
+  const rest = training?.workout?.rest;
+  const session = training && runningSession(training);
+  const position = session && currentPosition(session);
+  if (!training || !rest || !session || !position) return null;
+  const exercise = catalogue.exercise(position.exerciseId);
+  const draft = draftOf(setStep(session, position));
+  const entry = draftedEntry(draft, position, exercise, training.profile);
+  return {
+    startedAt: Date.parse(rest.startedAt),
+    endsAt: restEndsAt(rest),
+    next: describeNext(position, entry, exercise, training.profile.units),
+  };
+}
+
+/** Keeps the lock screen in step with the stored rest. Returns a function that stops it. */
+export function startRestMirror(): () => void {
+  // Undefined until the first look, so that a launch clears whatever an earlier run left behind.
+  let shown: Rest | null | undefined;
+  let asked = false;
+
+  const mirror = () => {
+    const { status, training } = useTrainingStore.getState();
+    if (status === 'loading') return;
+    const rest = lockScreenRest(training);
+    if (JSON.stringify(rest) === JSON.stringify(shown)) return;
+    // The first rest is when the question makes sense, and when the user has time for it.
+    if (rest && shown !== undefined && !asked) {
+      asked = true;
+      void askPermission();
+    }
+    shown = rest;
+    void (rest ? restTimer.show(rest) : restTimer.clear());
+  };
+
+  mirror();
+  // iOS starts a Live Activity only in the foreground, and the user may have swiped one away.
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active' && shown) void restTimer.show(shown);
+  });
+  const stops = [
+    () => foreground.remove(),
+    useTrainingStore.subscribe(mirror),
+    // Once the rest is over, each tap on + would only post the same notification again.
+    useDraftStore.subscribe(() => shown && Date.now() < shown.endsAt && mirror()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
