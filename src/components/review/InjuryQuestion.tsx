@@ -3,13 +3,13 @@ import { AREA_LABELS } from '@/domain/catalogue/labels';
 import { answerInjuryOffer, pendingInjuryAreas } from '@/domain/safety/pain';
 import { act, useTraining } from '@/store/training';
 
-import { Question } from './Question';
+import { YesOrNo } from './YesOrNo';
 
 /** Asks about each painful area that waits for a yes or no. */
 export function InjuryQuestion() {
   const { profile } = useTraining();
   return pendingInjuryAreas(profile).map((area) => (
-    <Question
+    <YesOrNo
       key={area}
       title={`Work around your ${AREA_LABELS[area]}?`}
       text={`Movements that could stress your ${AREA_LABELS[area]} are paused until you answer. You can change your mind in Settings.`}

@@ -119,7 +119,7 @@ export const swapExercise =
     const from = context.catalogue.exercise(fromId);
     const to = context.catalogue.exercise(toId);
     const planned = scope === 'block' ? replaceInPlan(training, from, to, context) : training;
-    const items = swappedToday(training, from, to, context);
+    const items = planned && swappedToday(planned, from, to, context);
     if (!planned || !items || !training.workout) return training;
 
     const when = scope === 'block' ? 'for the rest of the block' : 'today';

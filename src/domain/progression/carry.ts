@@ -1,89 +1,132 @@
+import type { Exercise } from '@/domain/catalogue/types';
 import { withReasons } from '@/domain/training/reasons';
 import { byExercise, isLogged } from '@/domain/training/sessions';
-import type { Context, PlannedSet, Session, Training, Week } from '@/domain/training/types';
+import type {
+  Context,
+  Lift,
+  PlannedSet,
+  Profile,
+  Session,
+  Training,
+  Week,
+} from '@/domain/training/types';
 import { prescribedLoad } from '@/domain/weight/loadable';
 import { formatLoad } from '@/domain/weight/units';
 
 import { newLift, withLift } from './lifts';
-import { isLight, sameRange } from './targets';
+import { isLight, isSafeRise, normalAim, sameRange } from './targets';
 import { backOff } from './way-down';
 import { about, loadMove } from './wording';
 
-/** The load that a session settled on: that of its last set within the range, or else its lightest. */
+/** One exercise of a finished session. */
+interface Work {
+  exercise: Exercise;
+  session: Session;
+  week: Week;
+  /** What was asked. */
+  plan: PlannedSet;
+  /** The load that the session settled on. */
+  load: number | null;
+  /** The fewest reps at that load. */
+  fewest: number;
+  hurt: boolean;
+}
+
+/** That of the last set within the range, or else the lightest. */
 function settledLoad(sets: readonly PlannedSet[]): number | null {
   const loads = (list: readonly PlannedSet[]) => list.flatMap((set) => set.actualLoad ?? []);
   const inRange = loads(sets.filter((set) => (set.actualReps ?? 0) >= set.repRange[0]));
   return inRange.at(-1) ?? (loads(sets).length > 0 ? Math.min(...loads(sets)) : null);
 }
 
+/**
+ * A known load is shown rounded to the user's units and weights. Lifting just that is no change of
+ * plan, so the lift takes the rounded number and keeps its targets.
+ */
+function asShown(lift: Lift, { exercise, load }: Work, profile: Profile): Lift {
+  const { working, earned } = lift;
+  if (load === null || working.load === null) return lift;
+  if (load === working.load || load !== prescribedLoad(working.load, exercise, profile))
+    return lift;
+  const rise = earned?.load !== working.load && isSafeRise(earned?.load ?? null, load);
+  return {
+    ...lift,
+    working: { ...working, load },
+    earned: earned && (rise ? earned : { ...earned, load }),
+  };
+}
+
+/** The lift's targets after the work, or the same ones where it says nothing new. */
+function retarget(lift: Lift, work: Work, training: Training): Lift {
+  const { exercise, session, week, plan, hurt } = work;
+  const known = lift.working.load;
+  // A load that hurt is never one to move up to.
+  const load = hurt && work.load !== null ? Math.min(work.load, known ?? work.load) : work.load;
+  const unchanged = load === known && sameRange(lift.repRange, plan.repRange);
+
+  if (isLight(session, week)) {
+    const asked = prescribedLoad(plan.targetLoad ?? 0, exercise, training.profile);
+    const tooHeavy = week.type !== 'deload' && load !== null && load < asked;
+    const counts = load !== null && (known === null || tooHeavy);
+    return counts
+      ? { ...lift, working: { ...lift.working, load }, earned: null, offer: null }
+      : lift;
+  }
+
+  // The targets moved on while this session was running, or after it and before a correction.
+  const aim = normalAim(lift, plan.repRange, week.index, exercise, training.profile);
+  const rose = (plan.targetLoad ?? 0) > (known ?? 0) && plan.targetLoad === aim.load;
+  if (unchanged && !rose && (aim.load !== known || aim.reps !== plan.targetReps)) return lift;
+
+  // A rise that is still ahead was worked out from the old load, and stands only if that does.
+  const { earned, offer, working } = lift;
+  return {
+    ...lift,
+    repRange: plan.repRange,
+    working: {
+      load,
+      reps: plan.targetReps,
+      fromWeek: Math.max(week.index + (hurt ? 1 : 0), working.fromWeek),
+    },
+    earned: unchanged && earned && earned.fromWeek > week.index ? earned : null,
+    offer: unchanged ? offer : null,
+  };
+}
+
 function carryExercise(
   training: Training,
-  sets: PlannedSet[],
-  session: Session,
-  week: Week,
+  work: Work,
+  sets: readonly PlannedSet[],
   context: Context,
 ): Training {
-  const [first] = sets;
-  if (!first) return training;
-  const { exerciseId, repRange, targetLoad, targetReps } = first;
-  const exercise = context.catalogue.exercise(exerciseId);
-  const before = training.lifts[exerciseId] ?? newLift(repRange, week.index);
-  const known = before.working.load;
-  const shown = targetLoad === null ? null : prescribedLoad(targetLoad, exercise, training.profile);
-  const hurt = training.painReports.some(
-    (report) => report.sessionId === session.id && report.exerciseId === exerciseId,
-  );
-  const light = isLight(session, week);
-  const lifted = settledLoad(sets);
-  // A load that hurt is never one to move up to.
-  const load = hurt && lifted !== null ? Math.min(lifted, known ?? lifted) : lifted;
-
-  const fewest = Math.min(
-    ...sets.filter((set) => set.actualLoad === lifted).map((set) => set.actualReps ?? 0),
-  );
-  const fellShort = !light && !hurt && fewest < Math.min(repRange[0], targetReps);
-  const previous = before.recent.find((performance) => performance.sessionId !== session.id);
+  const { exercise, session, week, plan, fewest, hurt } = work;
+  const { profile } = training;
+  const before = asShown(training.lifts[exercise.id] ?? newLift(plan.repRange, 1), work, profile);
+  const previous = before.recent.find(({ sessionId }) => sessionId !== session.id);
   const latest = {
     sessionId: session.id,
     loggedOn: session.loggedOn ?? context.today,
     sets: sets.map((set) => ({ reps: set.actualReps ?? 0, load: set.actualLoad })),
-    fellShort,
+    fellShort:
+      !isLight(session, week) && !hurt && fewest < Math.min(plan.repRange[0], plan.targetReps),
   };
-  const recent = previous ? [latest, previous] : [latest];
-
-  // A light session changes the working load only if there is none, or if even a comeback was too heavy.
-  const tooHeavy =
-    session.comeback && week.type !== 'deload' && load !== null && load < (shown ?? 0);
-  if (light && !tooHeavy && (known !== null || load === null)) {
-    return withLift(training, exerciseId, { ...before, recent });
-  }
-
-  // A rise that is still ahead was worked out from the old load, and stands only if that does.
-  const unchanged = load === known && sameRange(before.repRange, repRange);
   const lift = {
-    ...before,
-    repRange,
-    recent,
-    working: {
-      load,
-      reps: targetReps,
-      fromWeek: Math.max(week.index + (hurt ? 1 : 0), before.working.fromWeek),
-    },
-    earned:
-      unchanged && before.earned && before.earned.fromWeek > week.index ? before.earned : null,
-    offer: unchanged ? before.offer : null,
+    ...retarget(before, work, training),
+    recent: previous ? [latest, previous] : [latest],
   };
-  const carried = withLift(training, exerciseId, lift);
-  if (fellShort && previous?.fellShort) return backOff(carried, exercise, lift, fewest, context);
+  const carried = withLift(training, exercise.id, lift);
+  if (latest.fellShort && previous?.fellShort)
+    return backOff(carried, exercise, lift, fewest, context);
 
-  const corrected = before.recent[0]?.sessionId === session.id;
-  const expected = corrected || hurt ? known : shown;
-  if (load === null || load === expected) return carried;
-  const { units } = training.profile;
+  const { load } = lift.working;
+  const { load: was } = normalAim(before, plan.repRange, week.index, exercise, profile);
+  const expected = was === null ? null : prescribedLoad(was, exercise, profile);
+  if (load === null || load === expected || load === was || lift.working === before.working)
+    return carried;
   const move =
     expected === null
-      ? `starts at ${formatLoad(load, units, exercise)}`
-      : `goes ${loadMove(expected, load, exercise, units)}`;
+      ? `starts at ${formatLoad(load, profile.units, exercise)}`
+      : `goes ${loadMove(expected, load, exercise, profile.units)}`;
   return withReasons(carried, [about(exercise, `${move}: that is what you lifted.`)], context);
 }
 
@@ -93,12 +136,27 @@ function carryExercise(
  */
 export const carrySession = (
   training: Training,
-  sets: readonly PlannedSet[],
+  items: readonly PlannedSet[],
   session: Session,
   week: Week,
   context: Context,
 ): Training =>
-  byExercise(sets.filter(isLogged)).reduce(
-    (state, group) => carryExercise(state, group.sets, session, week, context),
-    training,
-  );
+  byExercise(items.filter(isLogged)).reduce((state, { exerciseId, sets }) => {
+    const [plan] = sets;
+    if (!plan) return state;
+    const load = settledLoad(sets);
+    const work = {
+      exercise: context.catalogue.exercise(exerciseId),
+      session,
+      week,
+      plan,
+      load,
+      fewest: Math.min(
+        ...sets.filter((set) => set.actualLoad === load).map((set) => set.actualReps ?? 0),
+      ),
+      hurt: state.painReports.some(
+        (report) => report.sessionId === session.id && report.exerciseId === exerciseId,
+      ),
+    };
+    return carryExercise(state, work, sets, context);
+  }, training);

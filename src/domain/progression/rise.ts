@@ -5,13 +5,12 @@ import { withReasons } from '@/domain/training/reasons';
 import { isLogged } from '@/domain/training/sessions';
 import type { Context, Lift, PlannedSet, Reason, Target, Training } from '@/domain/training/types';
 import { fullStepUp, nextLoadable } from '@/domain/weight/loadable';
-import { formatLoad } from '@/domain/weight/units';
+import { formatLoad, TOLERANCE } from '@/domain/weight/units';
 
 import { withLift, withoutRise } from './lifts';
-import { NEXT_BLOCK, normalAim, type Aim } from './targets';
+import { isSafeRise, NEXT_BLOCK, normalAim, type Aim } from './targets';
 import { about, aimText, loadMove, replacement, repsText } from './wording';
 
-const MOST_RISE = 1.05;
 const OFFER_AT_ONCE = 1.1;
 const MOST_IN_A_WEEK = { reps: 2, seconds: 5 };
 const MOST_PAST_THE_TOP = { reps: 3, seconds: 15 };
@@ -27,9 +26,6 @@ export interface Evidence {
   fromWeek: number;
   effort: number;
 }
-
-const within = (next: number | null, load: number, limit: number): next is number =>
-  next !== null && next <= load * limit + 1e-9;
 
 export const whenText = (fromWeek: number): string =>
   fromWeek >= NEXT_BLOCK ? ' in your next block' : '';
@@ -185,9 +181,7 @@ function topOfRange(training: Training, evidence: Evidence, context: Context): T
   }
 
   const next = nextLoadable(load, exercise, profile);
-  const rise = [fullStepUp(load, exercise, profile), next].find((step) =>
-    within(step, load, MOST_RISE),
-  );
+  const rise = [fullStepUp(load, exercise, profile), next].find((step) => isSafeRise(step, load));
   if (rise !== undefined) {
     const move = loadMove(load, rise, exercise, profile.units);
     return grant(
@@ -206,7 +200,7 @@ function topOfRange(training: Training, evidence: Evidence, context: Context): T
       extraReps(training, evidence, `${reached}, and you have no heavier weight.`, context)
     );
   }
-  const offered = extraRepsDone(evidence) || within(next, load, OFFER_AT_ONCE);
+  const offered = extraRepsDone(evidence) || next <= load * OFFER_AT_ONCE + TOLERANCE;
   const why = `${reached}, and the next weight, ${formatLoad(next, profile.units, exercise)}, is more than 5% up.`;
   return extraReps(
     training,

@@ -10,12 +10,14 @@ import type {
   Training,
   Week,
 } from '@/domain/training/types';
-import { loadableAtMost } from '@/domain/weight/loadable';
+import { loadableAtMost, prescribedLoad } from '@/domain/weight/loadable';
+import { TOLERANCE } from '@/domain/weight/units';
 
 export const PUSH_WEEK = 3;
 /** A rise from this week on waits for the next block, since the deload never rises. */
 export const NEXT_BLOCK = 4;
 const EASY_SHARE = 0.9;
+const MOST_RISE = 1.05;
 
 export type Aim = Pick<Target, 'load' | 'reps'>;
 
@@ -25,7 +27,10 @@ export const shareOfLoad = (
   share: number,
   exercise: Exercise,
   profile: Profile,
-): number => Math.min(load, loadableAtMost(load * share, exercise, profile));
+): number => {
+  const usable = Math.min(load, prescribedLoad(load, exercise, profile));
+  return Math.min(load, loadableAtMost(usable * share, exercise, profile));
+};
 
 /** The load for a deload, a comeback or a return from injury. */
 export const easyLoad = (
@@ -33,6 +38,10 @@ export const easyLoad = (
   exercise: Exercise,
   profile: Profile,
 ): number | null => (load === null ? null : shareOfLoad(load, EASY_SHARE, exercise, profile));
+
+/** By itself the app never asks for more than 5% above the last normal working load. */
+export const isSafeRise = (next: number | null, load: number): next is number =>
+  next !== null && next <= load * MOST_RISE + TOLERANCE;
 
 export const sameRange = (a: RepRange, b: RepRange): boolean => a[0] === b[0] && a[1] === b[1];
 

@@ -4,6 +4,7 @@ import {
   designOf,
   isBegun,
   isPlanned,
+  runningSession,
   sessionsOf,
   withBlock,
 } from '@/domain/training/sessions';
@@ -88,6 +89,9 @@ export function layOut(training: Training, layout: Layout, context: Context): Tr
   let free = all.some(({ loggedOn }) => loggedOn === context.today)
     ? plusDays(context.today, 1)
     : context.today;
+  // A running workout that is left with nothing logged goes back to its date.
+  const running = runningSession(training);
+  if (running) free = laterOf(free, plusDays(running.date, 1));
 
   const weeks = block.weeks.map((week) => {
     if (!week.sessions.some(isPlanned)) return week;

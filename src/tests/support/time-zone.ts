@@ -14,3 +14,8 @@ export function runInTimeZone(zone) {
     else env.TZ = original;
   });
 }
+
+/** Changes the time zone in the middle of a test that runs under `runInTimeZone`. */
+export function setTimeZone(zone) {
+  env.TZ = zone;
+}

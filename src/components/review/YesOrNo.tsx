@@ -13,7 +13,7 @@ interface Props {
   onAnswer: (accept: boolean) => void;
 }
 
-export function Question({ title, text, yes, no, subject, onAnswer }: Props) {
+export function YesOrNo({ title, text, yes, no, subject, onAnswer }: Props) {
   return (
     <Card title={title}>
       <Txt tone="muted">{text}</Txt>

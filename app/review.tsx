@@ -1,0 +1,1 @@
+export { WeeklyReview as default } from '@/components/review/WeeklyReview';
