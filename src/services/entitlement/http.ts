@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { isAxiosError } from 'axios';
 import * as z from 'zod/mini';
 
 import type { Instant } from '@/domain/calendar/dates';
@@ -31,7 +31,7 @@ export function httpEntitlements(options: Options): EntitlementService {
       return { kind: 'verified', grant: grantSchema.parse(data), receipt, verifiedAt: now() };
     } catch (error) {
       // Only the server's own word is a refusal: a proxy or a hotel's sign-in page can say anything.
-      const body: unknown = axios.isAxiosError(error) && error.response?.data;
+      const body: unknown = isAxiosError(error) && error.response?.data;
       return { kind: refusalSchema.safeParse(body).success ? 'refused' : 'unavailable' };
     }
   }

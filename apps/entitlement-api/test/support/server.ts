@@ -10,7 +10,7 @@ import { readSettings } from '../../src/config/env';
 import { openDatabase } from '../../src/db/database';
 import type { Stores } from '../../src/modules/entitlement/grant';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 /** Settings for an empty database: a SQLite file, or a schema of TEST_DATABASE_URL. */
 export async function emptyDatabase() {
