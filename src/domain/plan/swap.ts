@@ -1,4 +1,4 @@
-import type { Exercise } from '@/domain/catalogue/types';
+import type { Catalogue, Exercise } from '@/domain/catalogue/types';
 import { KIND_OF_PATTERN } from '@/domain/catalogue/vocabulary';
 import { sumOf } from '@/domain/common/lists';
 import { setsFor } from '@/domain/progression/targets';
@@ -46,6 +46,16 @@ function likeness(from: Exercise, to: Exercise): number {
   );
 }
 
+const sharesTarget = (from: Exercise, to: Exercise) => weightOn(to, from.muscles[0]?.muscle) === 1;
+
+/** Every other exercise that works the same main muscle directly, most alike first. Not yet filtered. */
+export const closestTo = (from: Exercise, catalogue: Catalogue): Exercise[] =>
+  catalogue.exercises
+    .filter((to) => to !== from && sharesTarget(from, to))
+    .map((to) => ({ to, score: likeness(from, to) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ to }) => to);
+
 /** The running session's sets with `to` in place of what is left of `from`, or null if it does not fit. */
 function swappedToday(
   training: Training,
@@ -60,7 +70,7 @@ function swappedToday(
   const left = session.items.filter((set) => set.exerciseId === from.id && isToDo(set));
   const suits =
     left.length > 0 &&
-    weightOn(to, from.muscles[0]?.muscle) === 1 &&
+    sharesTarget(from, to) &&
     session.items.every((set) => set.exerciseId !== to.id) &&
     isAllowed(to, limitsInSession(training, session.id));
   if (!suits) return null;
@@ -99,13 +109,8 @@ export function swapOptions(
   context: Context,
 ): SwapOption[] {
   const from = context.catalogue.exercise(exerciseId);
-  const ranked = context.catalogue.exercises
-    .filter((to) => weightOn(to, from.muscles[0]?.muscle) === 1)
-    .map((to) => ({ to, score: likeness(from, to) }))
-    .sort((a, b) => b.score - a.score);
-
   const options: SwapOption[] = [];
-  for (const { to } of ranked) {
+  for (const to of closestTo(from, context.catalogue)) {
     if (options.length === MOST_OPTIONS) break;
     if (!swappedToday(training, from, to, context)) continue;
     options.push({ exercise: to, fitsBlock: replaceInPlan(training, from, to, context) !== null });

@@ -48,12 +48,10 @@ function asShown(lift: Lift, { exercise, load }: Work, profile: Profile): Lift {
   if (load === null || working.load === null) return lift;
   if (load === working.load || load !== prescribedLoad(working.load, exercise, profile))
     return lift;
-  const rise = earned?.load !== working.load && isSafeRise(earned?.load ?? null, load);
-  return {
-    ...lift,
-    working: { ...working, load },
-    earned: earned && (rise ? earned : { ...earned, load }),
-  };
+  const shown = { ...lift, working: { ...working, load } };
+  if (earned?.load === working.load) return { ...shown, earned: { ...earned, load } };
+  // A rise that would be too large from the rounded load makes this a change after all.
+  return !earned || isSafeRise(earned.load, load) ? shown : lift;
 }
 
 /** The lift's targets after the work, or the same ones where it says nothing new. */
@@ -93,6 +91,25 @@ function retarget(lift: Lift, work: Work, training: Training): Lift {
   };
 }
 
+/** How the planned load changes with the work, or null if it does not. */
+function loadChange(
+  before: Lift,
+  after: Lift,
+  { exercise, plan, week }: Work,
+  profile: Profile,
+): string | null {
+  const { load } = after.working;
+  if (load === null || after.working === before.working) return null;
+  const weight = formatLoad(load, profile.units, exercise);
+  const { load: planned } = normalAim(before, plan.repRange, week.index, exercise, profile);
+  if (planned === null) return `starts at ${weight}`;
+  const shown = prescribedLoad(planned, exercise, profile);
+  if (load !== planned && load !== shown)
+    return `goes ${loadMove(shown, load, exercise, profile.units)}`;
+  const riseDropped = before.earned && before.earned.fromWeek > week.index && !after.earned;
+  return riseDropped ? `stays at ${weight}` : null;
+}
+
 function carryExercise(
   training: Training,
   work: Work,
@@ -118,16 +135,10 @@ function carryExercise(
   if (latest.fellShort && previous?.fellShort)
     return backOff(carried, exercise, lift, fewest, context);
 
-  const { load } = lift.working;
-  const { load: was } = normalAim(before, plan.repRange, week.index, exercise, profile);
-  const expected = was === null ? null : prescribedLoad(was, exercise, profile);
-  if (load === null || load === expected || load === was || lift.working === before.working)
-    return carried;
-  const move =
-    expected === null
-      ? `starts at ${formatLoad(load, profile.units, exercise)}`
-      : `goes ${loadMove(expected, load, exercise, profile.units)}`;
-  return withReasons(carried, [about(exercise, `${move}: that is what you lifted.`)], context);
+  const change = loadChange(before, lift, work, profile);
+  return change
+    ? withReasons(carried, [about(exercise, `${change}: that is what you lifted.`)], context)
+    : carried;
 }
 
 /**

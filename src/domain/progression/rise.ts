@@ -43,7 +43,9 @@ function grant(
   offer: Target | null = null,
 ): Training {
   const granted = withLift(training, exercise.id, { ...lift, earned: { ...aim, fromWeek }, offer });
-  const repeats = lift.earned?.load === aim.load && lift.earned.reps === aim.reps;
+  const { earned } = lift;
+  const repeats =
+    earned?.load === aim.load && earned.reps === aim.reps && earned.fromWeek === fromWeek;
   return repeats ? granted : withReasons(granted, [reason], context);
 }
 
@@ -114,9 +116,11 @@ function harderVariant(
     ...training.profile,
     earnedExerciseIds: [...new Set([...earnedExerciseIds, harder.id])],
   };
-  // A variant that just proved too hard waits until this one is well past its range.
-  const tooHard = training.lifts[harder.id]?.recent.some((performance) => performance.fellShort);
-  if (!isAllowed(harder, profile) || (tooHard && !extraRepsDone(evidence))) return null;
+  // An advanced variant, or one that proved too hard, waits until this one is well past its range.
+  const bigStep =
+    (harder.level === 'experienced' && profile.experience !== 'experienced') ||
+    training.lifts[harder.id]?.recent.some(({ fellShort }) => fellShort);
+  if (!isAllowed(harder, profile) || (bigStep && !extraRepsDone(evidence))) return null;
 
   const outgrown = withLift({ ...training, profile }, exercise.id, { ...lift, outgrown: true });
   const replaced =
@@ -165,6 +169,11 @@ function extraReps(
   );
 }
 
+function tipFor({ implement, measure }: Exercise): string {
+  if (implement === 'band') return ' A stronger band also makes it harder.';
+  return measure === 'reps' ? ' A slower pace also makes it harder.' : '';
+}
+
 function topOfRange(training: Training, evidence: Evidence, context: Context): Training {
   const { exercise, lift, sets, fromWeek } = evidence;
   const { profile } = training;
@@ -173,10 +182,9 @@ function topOfRange(training: Training, evidence: Evidence, context: Context): T
   const reached = `you reached ${repsText(fewestReps(sets), exercise)} on every set`;
 
   if (load === null) {
-    const tip = exercise.implement === 'band' ? 'A stronger band' : 'A slower pace';
     return (
       harderVariant(training, evidence, reached, context) ??
-      extraReps(training, evidence, `${reached}. ${tip} also makes it harder.`, context)
+      extraReps(training, evidence, `${reached}.${tipFor(exercise)}`, context)
     );
   }
 
@@ -201,7 +209,10 @@ function topOfRange(training: Training, evidence: Evidence, context: Context): T
     );
   }
   const offered = extraRepsDone(evidence) || next <= load * OFFER_AT_ONCE + TOLERANCE;
-  const why = `${reached}, and the next weight, ${formatLoad(next, profile.units, exercise)}, is more than 5% up.`;
+  const later = offered
+    ? ''
+    : ` It is offered once you reach ${repsText(repCap(evidence), exercise)}.`;
+  const why = `${reached}, and the next weight, ${formatLoad(next, profile.units, exercise)}, is more than 5% up.${later}`;
   return extraReps(
     training,
     evidence,

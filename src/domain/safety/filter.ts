@@ -29,10 +29,9 @@ const ruleBlocks = (rule: InjuryRule, movement: Movement) =>
   hasPattern(movement, rule.blockedPatterns) ||
   (rule.area !== 'other' && stressesArea(movement, rule.area));
 
-function fitsExperience(movement: Movement, limits: Limits): boolean {
-  const levelsAbove = LEVELS.indexOf(movement.level ?? 'new') - LEVELS.indexOf(limits.experience);
-  return levelsAbove <= 0 || (levelsAbove === 1 && limits.earnedExerciseIds.includes(movement.id));
-}
+const fitsExperience = (movement: Movement, limits: Limits) =>
+  LEVELS.indexOf(movement.level ?? 'new') <= LEVELS.indexOf(limits.experience) ||
+  limits.earnedExerciseIds.includes(movement.id);
 
 /** Why a movement is ruled out, or null when it is allowed. */
 export function obstacleTo(movement: Movement, limits: Limits): Obstacle | null {

@@ -34,7 +34,7 @@ export interface Profile extends Availability {
   injuries: InjuryRule[];
   heaviestDumbbell: number | null;
   plates: Record<Units, PlatePairs>;
-  /** Harder variants reached by outgrowing the easier one; allowed one level above `experience`. */
+  /** Harder variants reached by outgrowing the easier one; allowed whatever `experience` is. */
   earnedExerciseIds: string[];
   createdAt: Instant;
 }

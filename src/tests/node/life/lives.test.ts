@@ -61,5 +61,10 @@ function live({ day, ...setup }, steps) {
 
 test(`the plan stays safe through ${numRuns} random lives`, () => {
   const steps = fc.array(lifeStep, { minLength: 0, maxLength: 200, size: 'max' });
-  fc.assert(fc.property(lifeStart, steps, live), { numRuns, seed, includeErrorInReport: true });
+  fc.assert(fc.property(lifeStart, steps, live), {
+    numRuns,
+    seed,
+    includeErrorInReport: true,
+    endOnFailure: !process.env.SHRINK,
+  });
 });
