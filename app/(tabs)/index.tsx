@@ -10,7 +10,6 @@ import { Page, Row, RowGroup } from '@/components/ui';
 import { longDate } from '@/domain/calendar/dates';
 import { weekStrip } from '@/domain/schedule/week-strip';
 import { useToday } from '@/hooks/use-today';
-import { withAccess } from '@/store/entitlement';
 import { useTraining } from '@/store/training';
 
 export default function HomeScreen() {

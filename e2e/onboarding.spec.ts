@@ -1,0 +1,322 @@
+import type { Page } from '@playwright/test';
+
+import { catalogue } from '@/data/seed';
+import { volumeOf } from '@/domain/plan/budget';
+import { stressesArea } from '@/domain/safety/filter';
+import { sessionsOf } from '@/domain/training/sessions';
+
+import { button, interpretGoal, onboard, openSetup, startBlock } from './support/onboard';
+import { checkbox, heading, radio } from './support/screens';
+import { storedKeys, storedTraining } from './support/seed';
+import { expect, expectAccessible, test } from './support/test';
+
+const goalField = (page: Page) => page.getByRole('textbox', { name: 'Your goal' });
+
+/** The exercises that a week of the preview lists, each with its number of sets. */
+async function previewedWeek(page: Page, index: number) {
+  const tab = page.getByRole('tab', { name: `Week ${index}` });
+  await tab.click();
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+  const labels = await page
+    .getByRole('button', { name: /, \d+ sets? of / })
+    .evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label') ?? ''));
+  expect(labels.length).toBeGreaterThan(3);
+  return labels.map((label) => {
+    const [, name, sets] = /^(.*), (\d+) sets? of /.exec(label);
+    return { exercise: catalogue.exercises.find((item) => item.name === name), sets: Number(sets) };
+  });
+}
+
+async function previewedExercises(page: Page) {
+  const weeks = [];
+  for (const index of [1, 2, 3, 4]) weeks.push(await previewedWeek(page, index));
+  return weeks.flat().map(({ exercise }) => exercise);
+}
+
+const pressesOverhead = ({ pattern, alsoPatterns }) =>
+  [pattern, ...alsoPatterns].includes('overheadPress');
+
+test('acceptance 1: a typed goal shows an archetype with glutes and shoulders on top', async ({
+  page,
+}) => {
+  await interpretGoal(page, 'strong glutes and shoulders');
+  await expect(page.getByText('Your match')).toBeVisible();
+  const topThree = (await page.getByRole('listitem').allInnerTexts()).slice(0, 3).join(' ');
+  expect(topThree).toContain('Glutes');
+  expect(topThree).toContain('Shoulders');
+  await expect(page.getByText(/^For example: \w/)).toBeVisible();
+});
+
+test('acceptance 2: with no equipment, no exercise needs any', async ({ page }) => {
+  await openSetup(page);
+  await radio(page, 'No equipment').click();
+  await button(page, 'Build plan').click();
+  expect((await previewedExercises(page)).flatMap(({ equipment }) => equipment)).toEqual([]);
+
+  await button(page, 'Start').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  const sets = sessionsOf((await storedTraining(page)).block).flatMap(({ items }) => items);
+  expect(sets.length).toBeGreaterThan(0);
+  expect(sets.flatMap(({ exerciseId }) => catalogue.exercise(exerciseId).equipment)).toEqual([]);
+});
+
+test('acceptance 3: a blocked overhead press appears in none of the four weeks', async ({
+  page,
+}) => {
+  await openSetup(page, 'bigger stronger shoulders');
+  await button(page, 'Build plan').click();
+  expect((await previewedExercises(page)).some(pressesOverhead)).toBe(true);
+
+  await button(page, 'Back').click();
+  await button(page, 'Avoid a type of movement').click();
+  await checkbox(page, 'Overhead presses').click();
+  await button(page, 'Done').click();
+  await button(page, 'Build plan').click();
+  await expect(page.getByText('Built around your choices')).toBeVisible();
+  expect((await previewedExercises(page)).filter(pressesOverhead)).toEqual([]);
+});
+
+test('acceptance 4: the weeks read build, build, push, deload, and the last is lighter', async ({
+  page,
+}) => {
+  await openSetup(page);
+  await button(page, 'Build plan').click();
+  await expect(page.getByRole('tab')).toHaveText([/1Build/, /2Build/, /3Push/, /4Deload/]);
+
+  const setsIn = async (index) =>
+    (await previewedWeek(page, index)).reduce((total, { sets }) => total + sets, 0);
+  const push = await setsIn(3);
+  await expect(page.getByTestId('week-sets')).toHaveText(`${push} sets.`);
+  expect(await setsIn(4)).toBeLessThan(push);
+});
+
+test('acceptance 11: a one-muscle goal stays under 20 sets a week, with a cap note', async ({
+  page,
+}) => {
+  await openSetup(page, 'I only want to grow my glutes');
+  await button(page, 'Build plan').click();
+  for (const index of [1, 2, 3, 4]) {
+    const sets = (await previewedWeek(page, index)).flatMap(({ exercise, sets: count }) =>
+      Array(count).fill({ exerciseId: exercise.id }),
+    );
+    const { glutes } = volumeOf(sets, catalogue);
+    expect(glutes).toBeGreaterThan(5);
+    expect(glutes).toBeLessThanOrEqual(20);
+  }
+
+  await button(page, 'Start').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  const note = (await storedTraining(page)).changes.find(({ kind }) => kind === 'volumeCap');
+  expect(note.message).toMatch(/glutes/i);
+  await expect(page.getByText(note.message)).toBeVisible();
+});
+
+test('a goal that is too short or too long is refused, and its text kept', async ({ page }) => {
+  await interpretGoal(page, '  legs      ');
+  await expect(page.getByRole('alert')).toContainText('at least 10 characters');
+  const essay = 'strong legs '.repeat(30);
+  await goalField(page).fill(essay);
+  await button(page, 'Interpret').click();
+  await expect(page.getByRole('alert')).toContainText('300 characters or fewer');
+  await expect(goalField(page)).toHaveValue(essay);
+  await expectAccessible(page);
+});
+
+test('an unclear goal offers three archetypes, and any other can be picked', async ({ page }) => {
+  await interpretGoal(page, 'something for tuesdays');
+  await expect(heading(page, 'Which of these is closest?')).toBeVisible();
+  await expect(button(page, 'Looks right')).toHaveCount(0);
+  const names = new RegExp(`^(${catalogue.archetypes.map(({ name }) => name).join('|')}),`);
+  await expect(button(page, names)).toHaveCount(3);
+  await expectAccessible(page);
+  await button(page, names).first().click();
+  await expect(page.getByText('Your pick')).toBeVisible();
+
+  const { name } = catalogue.archetype('powerlifting');
+  await button(page, 'Choose another focus').click();
+  await button(page, new RegExp(`^${name},`)).click();
+  await expect(heading(page, name)).toBeVisible();
+
+  await button(page, 'Try again').click();
+  await expect(goalField(page)).toBeFocused();
+  await expect(goalField(page)).toHaveValue('something for tuesdays');
+  await expect(button(page, 'Interpret')).toBeVisible();
+});
+
+test('an injury named in the goal is ticked, explained and kept out', async ({ page }) => {
+  await interpretGoal(page, 'stronger legs, but I have a bad knee');
+  await expect(page.getByText('We will work around your knee')).toBeVisible();
+  await expect(page.getByText(/^For example/)).not.toContainText(/squat|lunge/i);
+  await button(page, 'Looks right').click();
+  await expect(checkbox(page, 'Knee')).toBeChecked();
+  await expect(page.getByText(/^No squats, lunges/)).toBeVisible();
+  await button(page, 'Build plan').click();
+  await expect(page.getByText('Built around your knee')).toBeVisible();
+  expect((await previewedExercises(page)).filter((item) => stressesArea(item, 'knee'))).toEqual([]);
+});
+
+test('Setup names what is wrong beside the field, and scrolls to it', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSetup(page);
+  for (const day of ['Monday', 'Wednesday']) await checkbox(page, day).click();
+  await radio(page, 'Full gym').click();
+  await button(page, 'Build plan').click();
+  await expect(page.getByText('Pick at least 2 training days.')).toBeInViewport();
+
+  for (const day of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Saturday', 'Sunday'])
+    await checkbox(page, day).click();
+  await expect(page.getByRole('alert')).toContainText('at most 6 days');
+  await checkbox(page, 'Sunday').click();
+
+  const dumbbell = page.getByRole('textbox', { name: /^Heaviest dumbbell/ });
+  await dumbbell.fill('1,2,5');
+  await radio(page, 'Full gym').click();
+  await button(page, 'Build plan').click();
+  await expect(page.getByText(/one decimal point/)).toBeInViewport();
+  await dumbbell.fill(' 12,5 ');
+  await startBlock(page);
+  expect((await storedTraining(page)).profile).toMatchObject({
+    heaviestDumbbell: 12.5,
+    trainingDays: [1, 2, 3, 4, 5, 6],
+  });
+});
+
+test('going back loses nothing that was entered', async ({ page }) => {
+  const goal = 'strong all over, sore wrist';
+  await openSetup(page, goal);
+  await checkbox(page, 'Wrist').click();
+  await checkbox(page, 'Ankle').click();
+  await radio(page, 'Dumbbells only').click();
+  await button(page, /^Equipment checklist/).click();
+  await checkbox(page, 'Flat bench').click();
+  await button(page, 'Avoid a single exercise').click();
+  await page.getByRole('textbox', { name: 'Find an exercise' }).fill('Push ups');
+  await checkbox(page, 'Push-up').click();
+  await button(page, 'Done').click();
+  await checkbox(page, 'Saturday').click();
+  await radio(page, '30 minutes').click();
+  await radio(page, 'New to training').click();
+  await radio(page, 'Pounds').click();
+  await page.getByRole('textbox', { name: 'Heaviest dumbbell (lb)' }).fill('35');
+
+  for (const step of ['Setup', 'Goal'])
+    await test.step(`back from ${step}`, () => button(page, 'Back').click());
+  await button(page, 'Continue').click();
+  await expect(goalField(page)).toHaveValue(goal);
+  await button(page, 'Try again').click();
+  await button(page, 'Interpret').click();
+  await button(page, 'Looks right').click();
+  await button(page, 'Build plan').click();
+  await expect(heading(page, 'Your four weeks')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Heaviest dumbbell (lb)' })).toHaveValue('35');
+  await startBlock(page);
+
+  await page.reload();
+  await expect(heading(page, 'Today')).toBeVisible();
+  const { profile, block } = await storedTraining(page);
+  expect(block.goalText).toBe(goal);
+  expect([...profile.equipment].sort()).toEqual(['dumbbells', 'flatBench']);
+  expect(profile).toMatchObject({
+    trainingDays: [1, 3, 5, 6],
+    sessionMinutes: 30,
+    experience: 'new',
+    units: 'lb',
+    heaviestDumbbell: expect.closeTo(15.876, 3),
+    injuries: [{ area: 'ankle' }, { area: 'other', blockedExerciseIds: ['push-up'] }],
+  });
+});
+
+test('a set-up that leaves nothing safe offers recovery and a way back', async ({ page }) => {
+  await openSetup(page);
+  await radio(page, 'No equipment').click();
+  for (const area of await page
+    .getByRole('group', { name: 'Injury areas' })
+    .getByRole('checkbox')
+    .all())
+    await area.click();
+  await button(page, 'Build plan').click();
+  await expect(heading(page, 'No safe plan yet')).toBeVisible();
+  await expect(button(page, 'Start')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await button(page, / min$/).first().click();
+  await expect(page).toHaveURL(/\/recovery\/./);
+  await button(page, 'Back').click();
+  await button(page, 'Change set-up').click();
+  await expect(checkbox(page, 'Knee')).toBeChecked();
+  expect(await storedKeys(page)).toEqual([]);
+});
+
+test('a plan that cannot be saved says so, and starts on the next try', async ({ page }) => {
+  await openSetup(page);
+  await button(page, 'Build plan').click();
+  const restore = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      throw new Error('Full');
+    };
+    return () => (Storage.prototype.setItem = setItem);
+  });
+  await button(page, 'Start').click();
+  await expect(page.getByRole('alert')).toContainText('could not be saved');
+  await restore.evaluate((run) => void run());
+  await button(page, 'Start').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+});
+
+test('without a plan, every address leads to Welcome', async ({ page }) => {
+  for (const path of [
+    '/plan',
+    '/settings/injuries',
+    '/workout',
+    '/workout/summary/none',
+    '/review',
+    '/reasons',
+    '/coach',
+    '/history',
+    '/onboarding/setup',
+    '/onboarding/preview',
+    '/no/such/page',
+  ]) {
+    await page.goto(path);
+    await expect(button(page, 'Continue'), path).toBeVisible();
+  }
+  await page.goto('/onboarding/goal');
+  await button(page, 'Back').click();
+  await expect(button(page, 'Continue')).toBeVisible();
+});
+
+test('a free user with a block cannot reach onboarding again', async ({ page }) => {
+  await onboard(page);
+  for (const path of ['/onboarding', '/onboarding/goal', '/onboarding/preview', '/no/such/page']) {
+    await page.goto(path);
+    await expect(heading(page, 'Today'), path).toBeVisible();
+  }
+});
+
+test('every onboarding screen passes axe', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByText(/not medical advice/)).toBeInViewport();
+  await expectAccessible(page);
+  await openSetup(page, 'strong glutes, bad shoulder');
+  await button(page, /^Equipment checklist/).click();
+  await expectAccessible(page);
+  for (const sheet of ['Avoid a type of movement', 'Avoid a single exercise']) {
+    await button(page, sheet).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectAccessible(page);
+    await page.keyboard.press('Escape');
+  }
+  await button(page, 'Back').click();
+  await expectAccessible(page);
+  await button(page, 'Looks right').click();
+  await button(page, 'Build plan').click();
+  const [{ exercise }] = await previewedWeek(page, 1);
+  await expectAccessible(page);
+  await button(page, / sets? of /)
+    .first()
+    .click();
+  await expect(page.getByRole('dialog').getByText(exercise.cues[0])).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,0 +1,33 @@
+import type { Page } from '@playwright/test';
+
+import { nextSession } from '@/domain/training/sessions';
+import { playSession, trainingWith } from '@/tests/support/training';
+
+import { seedTraining } from './seed';
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+export const checkbox = (page: Page, name: string) =>
+  page.getByRole('checkbox', { name, exact: true });
+export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+
+/** Opens the app with this training, at a local time such as `2027-01-04T10:00`. */
+export async function openAt(page: Page, when: string, training, path = '/') {
+  await page.clock.install({ time: new Date(when) });
+  await seedTraining(page, training);
+  await page.goto(path);
+}
+
+/** A block from 4 January 2027 with every session done on its day, a little heavier from week 2. */
+export function finishedBlock() {
+  let training = trainingWith();
+  for (let next; (next = nextSession(training.block));) {
+    const load = next.date < '2027-01-11' ? 40 : 42.5;
+    training = playSession(training, next.date, (set, exercise) => ({
+      reps: set.targetReps,
+      load: exercise.loadStep > 0 ? load : null,
+    }));
+  }
+  return training;
+}
