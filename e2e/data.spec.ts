@@ -176,6 +176,20 @@ test('a set logged with full storage is shown as unsaved, and Retry saves it', a
   expect(await storedSets()).toBe(2);
 });
 
+test('a second browser tab never saves over the sets of the first', async ({ page }) => {
+  const resting = midWorkout();
+  await seedTraining(page, { ...resting, workout: { ...resting.workout, rest: null } });
+  await page.goto('/workout');
+  const other = await page.context().newPage();
+  await other.goto('/workout');
+  await expect(button(other, 'Set done')).toBeVisible();
+
+  await button(page, 'Set done').click();
+  await button(other, 'Skip rest').click();
+  await expect(button(page, 'Set done')).toBeVisible();
+  expect(runningSession(await storedTraining(page)).items.filter(isLogged)).toHaveLength(2);
+});
+
 test.describe('an unreadable plan', () => {
   const DAMAGED = '{"version":1,"data":{"shelf":"see';
 
@@ -193,7 +207,7 @@ test.describe('an unreadable plan', () => {
     const copy = await download(page, 'Save a raw copy');
     expect(JSON.parse(copy.text).records[ROOT_KEY]).toBe(DAMAGED);
 
-    await button(page, 'Start again').click();
+    await page.getByRole('button', { name: /^Start again/ }).click();
     await button(page, 'Set up a new plan').click();
     await expect(welcome(page)).toBeVisible();
     expect(await page.evaluate(() => Object.values(localStorage))).toContain(DAMAGED);

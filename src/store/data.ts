@@ -1,3 +1,6 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
 import { dropSaves, inOrder, storageHealth } from '@/data/local/save-queue';
 import { emptyRoot, repository } from '@/data/repositories';
 import { files } from '@/services/files';
@@ -28,3 +31,10 @@ export const deleteAllData = (): Promise<void> =>
 /** Goes on without the unreadable plan. When it rejects, nothing has changed. */
 export const startAgain = (): Promise<void> =>
   inOrder(async () => adoptRoot(await repository.startAgain()));
+
+/** Whether storage holds a record that could not be read, now or in an earlier run. */
+export function useHasUnreadable(): boolean {
+  const [hasAside, setHasAside] = useState(false);
+  useEffect(() => void repository.hasAside().then(setHasAside, () => setHasAside(true)), []);
+  return useStore(storageHealth, (health) => health.unreadable !== 'none') || hasAside;
+}

@@ -42,6 +42,7 @@ export const gatherData = (): Promise<{ data: UserData; unreadable: number }> =>
 /** Resolves to the number of records that could not be read, and so are not in the file. */
 export async function exportData(): Promise<number> {
   const { data, unreadable } = await gatherData();
+  if (unreadable > 0) storageHealth.setState({ unreadable: 'told' });
   const { now, today } = contextNow();
   await files.give(`workout-plan-${today}.json`, exportText({ ...data, exportedAt: now }));
   return unreadable;

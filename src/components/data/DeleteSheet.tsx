@@ -34,7 +34,8 @@ export function DeleteSheet({ onClose }: { onClose: () => void }) {
         you saved elsewhere stay.
       </Txt>
       <Txt variant="small" tone="muted">
-        This does not cancel a subscription. Do that in the App Store or Google Play.
+        This does not cancel a subscription. Do that in the App Store or Google Play, or keep it and
+        restore the purchase later.
       </Txt>
       <TextField
         label={`Type ${WORD} to confirm`}

@@ -24,7 +24,7 @@ function Contents({ file: { exportedAt, training, archive, chat } }: { file: Exp
         <Notice
           tint="caution"
           icon="warning"
-          text="It replaces the plan, workouts and coach messages on this device."
+          text="It replaces the plan, injuries, workouts and coach messages on this device."
         />
       )}
       <Txt variant="small" tone="muted">

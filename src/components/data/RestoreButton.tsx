@@ -2,11 +2,11 @@ import { Button } from '@/components/ui';
 
 import { Restore } from './Restore';
 
-export function RestoreButton({ kind = 'quiet' }: { kind?: 'quiet' | 'secondary' }) {
+export function RestoreButton() {
   return (
     <Restore>
       {(start, busy) => (
-        <Button title="Restore from a file" kind={kind} busy={busy} onPress={start} />
+        <Button title="Restore from a file" kind="quiet" busy={busy} onPress={start} />
       )}
     </Restore>
   );

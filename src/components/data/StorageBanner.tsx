@@ -1,5 +1,6 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button, Txt } from '@/components/ui';
@@ -11,10 +12,13 @@ import { useTask } from './use-task';
 /** Pushes the screen down instead of covering it, so that a workout can go on beneath. */
 export function StorageBanner() {
   const { saveFailed, unreadable } = useStore(storageHealth);
+  const { top } = useSafeAreaInsets();
   const retry = useTask();
   if (!saveFailed && unreadable !== 'untold') return null;
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>
+    // The page keeps its own gap for the status bar, which the banner takes back by overlapping it.
+    <View style={[styles.banner, { paddingTop: top, marginBottom: -top }]}>
+      <StatusBar style="dark" />
       <View role="alert" aria-live="assertive" style={styles.row}>
         <Txt variant="small" maxFontSizeMultiplier={1.3} style={styles.words}>
           {saveFailed
@@ -32,12 +36,12 @@ export function StorageBanner() {
           />
         )}
       </View>
-    </SafeAreaView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { backgroundColor: tints.caution.soft },
+  banner: { zIndex: 1, backgroundColor: tints.caution.soft },
   row: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
+import { onSavedElsewhere } from '@/data/local/other-tabs';
 import { retrySaves } from '@/data/local/save-queue';
 import { loadTraining, useTrainingStore } from '@/store/training';
 import { colors } from '@/theme';
@@ -16,6 +17,8 @@ export function StorageGate({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (status === 'loading') void loadTraining();
   }, [status]);
+
+  useEffect(() => onSavedElsewhere(loadTraining), []);
 
   useEffect(() => {
     // Leaving is the last chance to save, and coming back is when space may have been freed.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup, Icon, Sheet, Touch, Txt } from '@/components/ui';
+import { Icon, Sheet, Touch, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { colors, radius, space } from '@/theme';
 
@@ -28,20 +28,26 @@ export function LiftPicker({ ids, value, onChange }: Props) {
       </Touch>
       {open && (
         <Sheet visible title="Choose a lift" onClose={() => setOpen(false)}>
-          <ChipGroup label="Lifts" role="radiogroup">
+          <View role="radiogroup" aria-label="Lifts">
             {ids.map((id) => (
-              <Chip
+              <Touch
                 key={id}
                 role="radio"
-                title={catalogue.exercise(id).name}
-                selected={id === value}
+                label={catalogue.exercise(id).name}
+                aria-checked={id === value}
                 onPress={() => {
                   onChange(id);
                   setOpen(false);
                 }}
-              />
+                style={styles.option}
+              >
+                <Txt variant={id === value ? 'strong' : 'body'} style={styles.name}>
+                  {catalogue.exercise(id).name}
+                </Txt>
+                {id === value && <Icon name="checkmark" tone="accent" />}
+              </Touch>
             ))}
-          </ChipGroup>
+          </View>
         </Sheet>
       )}
     </>
@@ -57,6 +63,13 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.page,
+  },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   name: { flex: 1 },
 });

@@ -64,8 +64,8 @@ function Charts({ training: { block, profile } }: { training: Training }) {
             from={startOf(span, today)}
             units={profile.units}
           />
-          <SetsCard weeks={trained} ceiling={CEILING[profile.experience]} />
           <AdherenceCard adherence={adherenceIn(weeks, startOf(span, today))} />
+          <SetsCard weeks={trained} ceiling={CEILING[profile.experience]} />
         </>
       )}
     </>

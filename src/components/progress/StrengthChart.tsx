@@ -30,7 +30,7 @@ export function StrengthChart({ series, exercise, units }: Props) {
   const last = points.at(-1);
   if (!first || !last) return <Txt tone="muted">No sets of this lift in this period.</Txt>;
 
-  const { label, tick } = PERIODS[series.period];
+  const { label } = PERIODS[series.period];
   const unit = loadUnit(units, exercise);
   const values = points.map(({ value }) => value);
   const best = Math.max(...values);
@@ -39,7 +39,9 @@ export function StrengthChart({ series, exercise, units }: Props) {
     at: days === 0 ? 0.5 : daysBetween(first.on, on) / days,
     value,
   }));
-  const latest = series.period === 'day' ? `on ${tick(last.on)}` : `in ${label(last.on)}`;
+  const latest = label(last.on);
+  // Over a long stretch a day and month would not say which year.
+  const { tick } = PERIODS[days > 180 ? 'month' : series.period];
 
   return (
     <>

@@ -27,16 +27,20 @@ export function liftsIn(digests: readonly BlockDigest[]): Map<string, Estimate[]
 
 export interface StrengthSeries {
   period: Period;
-  /** The best estimate of each period, oldest first. */
+  /** The best estimate of each period, on its first day, oldest first. */
   points: Estimate[];
 }
 
 export function strengthSeries(estimates: readonly Estimate[], from: LocalDate): StrengthSeries {
   const shown = estimates.filter(([on]) => on >= from);
   const period = shown.length > MOST_POINTS ? 'month' : 'day';
-  const points = byPeriod(shown, ([on]) => on, period).map((group) =>
-    group.reduce((best, estimate) => (estimate[1] > best[1] ? estimate : best)),
-  );
+  const points = byPeriod(shown, ([on]) => on, period).map((group): Estimate => {
+    const [[on]] = group;
+    return [
+      period === 'month' ? `${on.slice(0, 7)}-01` : on,
+      Math.max(...group.map(([, kg]) => kg)),
+    ];
+  });
   return { period, points };
 }
 

@@ -81,7 +81,11 @@ test('a span keeps its own days, and a long one shows the best of each month', (
   expect(strengthSeries(daily, '2027-03-30')).toEqual({ period: 'day', points: daily.slice(88) });
   expect(strengthSeries(daily, startOf('all', '2027-03-31'))).toEqual({
     period: 'month',
-    points: [daily[30], daily[39], daily[79]],
+    points: [
+      ['2027-01-01', 30],
+      ['2027-02-01', 39],
+      ['2027-03-01', 39],
+    ],
   });
 });
 

@@ -1,0 +1,5 @@
+/** A phone runs one copy of the app, so nothing else ever saves. */
+export const onSavedElsewhere =
+  (_listener: () => void): (() => void) =>
+  () =>
+    undefined;
