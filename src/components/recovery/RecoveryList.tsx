@@ -32,7 +32,7 @@ export function RecoveryList({ items, ruledOut }: Props) {
             <Notice
               tint="done"
               icon="shield-checkmark"
-              text={`${counted(ruledOut, 'item')} left out, to spare what you asked to protect.`}
+              text={`${counted(ruledOut, 'item')} left out because of your injuries.`}
             />
           )}
         </View>
