@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, type UseFormReturn } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { AvailabilityFields } from '@/components/setup/AvailabilityFields';
@@ -42,7 +42,7 @@ export function draftFor(training: Training): ReviewDraft {
 
 interface Props {
   training: Training;
-  form: ReturnType<typeof useForm<ReviewDraft>>;
+  form: UseFormReturn<ReviewDraft>;
   action: string;
   onSubmit: (answers: ReviewAnswers) => void;
 }

@@ -15,7 +15,7 @@ export function ReviewResult({
   painAreas: readonly Area[];
 }) {
   return (
-    <Page back title="Weekly review" footer={<Button title="Done" onPress={goBack} />}>
+    <Page back title="Weekly review">
       <PainAdvice areas={painAreas} />
       <InjuryQuestion />
       <Card title="What changed, and why">
@@ -26,6 +26,8 @@ export function ReviewResult({
         )}
       </Card>
       <OfferCards />
+      {/* Not in the footer, where a second tap on Apply would land on it. */}
+      <Button title="Done" onPress={goBack} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { Blank, goBack, Page } from '@/components/ui';
+import { Blank, goBack, LeaveGuard, Page } from '@/components/ui';
 import { reviewStatus, submitReview, type ReviewAnswers } from '@/domain/progression/review';
 import { changesSince } from '@/domain/training/reasons';
 import type { ChangeLog } from '@/domain/training/types';
@@ -25,6 +25,7 @@ export function WeeklyReview() {
   const today = useToday();
   const subscribed = useHasAccess();
   const form = useForm({ defaultValues: draftFor(training) });
+  const note = useWatch({ control: form.control, name: 'note' });
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const apply = (answers: ReviewAnswers) =>
@@ -46,34 +47,36 @@ export function WeeklyReview() {
       />
     );
   }
-  if (outcome) {
-    return (
-      <LockedReview
-        changes={outcome.changes}
-        pain={outcome.answers.pain}
-        onApply={() => apply(outcome.answers)}
-        onBack={() => setOutcome(null)}
-      />
-    );
-  }
-  if (reviewStatus(training, today) === 'none') {
+  if (!outcome && reviewStatus(training, today) === 'none') {
     return (
       <Page back title="Weekly review">
         <Blank
           icon="checkmark-done-outline"
           title="Nothing to review yet"
           text="The review opens after your next workout, and every Sunday."
-          action={{ title: 'Back', onPress: goBack }}
+          action={{ title: 'Back to your plan', onPress: goBack }}
         />
       </Page>
     );
   }
   return (
-    <ReviewForm
-      training={training}
-      form={form}
-      action={subscribed ? 'Apply' : 'See what would change'}
-      onSubmit={subscribed ? apply : preview}
-    />
+    <>
+      {outcome ? (
+        <LockedReview
+          changes={outcome.changes}
+          pain={outcome.answers.pain}
+          onApply={() => apply(outcome.answers)}
+          onBack={() => setOutcome(null)}
+        />
+      ) : (
+        <ReviewForm
+          training={training}
+          form={form}
+          action={subscribed ? 'Apply' : 'See what would change'}
+          onSubmit={subscribed ? apply : preview}
+        />
+      )}
+      <LeaveGuard unsaved={note.trim() !== ''} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { sameMembers } from '@/domain/common/lists';
 import { introduce, outgrownIds } from '@/domain/progression/lifts';
+import { sameRange } from '@/domain/progression/targets';
 import { isAllowed } from '@/domain/safety/filter';
 import { layOut } from '@/domain/schedule/lay-out';
 import { withReasons } from '@/domain/training/reasons';
@@ -67,9 +68,12 @@ export function refit(
   });
   let next = withBlock(training, { days, notes, weeks });
 
-  const had = exerciseIdsOf(block.days);
+  const had = slotsOf(block.days);
   for (const slot of slotsOf(days)) {
-    if (!had.includes(slot.exerciseId)) next = introduce(next, slot, 'normal', context.catalogue);
+    const same = had.some(
+      (old) => old.exerciseId === slot.exerciseId && sameRange(old.repRange, slot.repRange),
+    );
+    if (!same) next = introduce(next, slot, 'normal', context.catalogue);
   }
 
   const otherDays = weeks
@@ -82,12 +86,19 @@ export function refit(
     .map(({ index }) => index);
   if (otherDays.length > 0) next = layOut(next, { rebuild: otherDays }, context);
 
-  const changes = describeChanges(
-    { before: block.days, after: days, weeks: ahead },
-    cause,
-    profile,
-    context.catalogue,
-  );
+  const describe = (before: PlanDay[], after: PlanDay[], indexes: number[], why: Cause) =>
+    describeChanges({ before, after, weeks: indexes }, why, profile, context.catalogue);
+  const changes = describe(block.days, days, ahead, cause);
+  const named = changes.flatMap(({ exerciseIds }) => exerciseIds);
+  for (const { index, exception } of weeks) {
+    const before = block.weeks[index - 1]?.exception;
+    if (!exception || !before) continue;
+    const own = describe(before.days, exception.days, [index], {
+      ...cause,
+      text: `${cause.text}, in week ${index}`,
+    });
+    changes.push(...own.filter(({ exerciseIds }) => exerciseIds.some((id) => !named.includes(id))));
+  }
   const news = reasons.filter(
     ({ message }) => !training.changes.some((change) => change.message === message),
   );

@@ -14,7 +14,7 @@ import { prescribedLoad } from '@/domain/weight/loadable';
 import { formatLoad } from '@/domain/weight/units';
 
 import { newLift, withLift } from './lifts';
-import { isLight, isSafeRise, normalAim, sameRange } from './targets';
+import { isLight, isSafeRise, normalAim, sameRange, targetIn } from './targets';
 import { backOff } from './way-down';
 import { about, loadMove } from './wording';
 
@@ -77,14 +77,14 @@ function retarget(lift: Lift, work: Work, training: Training): Lift {
   if (unchanged && !rose && (aim.load !== known || aim.reps !== plan.targetReps)) return lift;
 
   // A rise that is still ahead was worked out from the old load, and stands only if that does.
-  const { earned, offer, working } = lift;
+  const { earned, offer } = lift;
   return {
     ...lift,
     repRange: plan.repRange,
     working: {
       load,
       reps: plan.targetReps,
-      fromWeek: Math.max(week.index + (hurt ? 1 : 0), working.fromWeek),
+      fromWeek: Math.max(week.index + (hurt ? 1 : 0), targetIn(lift, week.index).fromWeek),
     },
     earned: unchanged && earned && earned.fromWeek > week.index ? earned : null,
     offer: unchanged ? offer : null,

@@ -104,7 +104,11 @@ function judgeLifts(training: Training, answers: ReviewAnswers, context: Context
     // An exercise with nothing new can still have a rise waiting, which pain or effort takes back.
     if (!lift || !(done || lift.earned || lift.offer)) return state;
     const exercise = context.catalogue.exercise(exerciseId);
-    const fromWeek = Math.max(weekNow, done ? done.weekIndex + 1 : (lift.earned?.fromWeek ?? 1));
+    const fromWeek = Math.max(
+      weekNow,
+      lift.working.fromWeek,
+      done ? done.weekIndex + 1 : (lift.earned?.fromWeek ?? 1),
+    );
     const evidence: Evidence = {
       exercise,
       lift,

@@ -57,6 +57,9 @@ function loadForRange(
   return shareOfLoad(load, (30 + from[0]) / (30 + to[0]), exercise, profile);
 }
 
+export const targetIn = ({ earned, working }: Lift, week: number): Target =>
+  earned && earned.fromWeek <= week ? earned : working;
+
 /** The load and reps of a normal session in a week of the block. */
 export function normalAim(
   lift: Lift | undefined,
@@ -66,7 +69,7 @@ export function normalAim(
   profile: Profile,
 ): Aim {
   if (!lift) return { load: null, reps: rampedReps(exercise, range[0], week - 1, range[1]) };
-  const base = lift.earned && lift.earned.fromWeek <= week ? lift.earned : lift.working;
+  const base = targetIn(lift, week);
   const fits = sameRange(lift.repRange, range);
   const reps = fits ? base.reps : range[0];
   return {
