@@ -46,6 +46,7 @@ it.each([
   ['a kettlebell', 'new', 'squat lunge hinge hipThrust horizontalPress overheadPress row carry'],
   ['dumbbells', 'new', 'squat lunge hinge hipThrust horizontalPress overheadPress row carry'],
   ['bars', 'new', 'row verticalPull dip'],
+  ['a home barbell', 'new', 'squat hinge hipThrust horizontalPress row'],
   ['a home barbell', 'some', 'squat lunge hinge hipThrust horizontalPress overheadPress row'],
 ])('puts %s to use at level %s', (kit, experience, patterns) => {
   const usingKit = choices(kit, experience).filter(({ equipment }) => equipment.length > 0);

@@ -46,7 +46,7 @@ describe('a name implies', () => {
 
     [/overhead|thruster|pulldown|pullover|pike|(pull|chin)-up|y raise/i, 'overhead'],
     [/(pull|chin)-up|hang|inverted/i, 'hanging'],
-    [/back squat|barbell (box squat|good morning|reverse lunge)/i, 'barOnBack'],
+    [/back squat|barbell (squat|good morning|reverse lunge)/i, 'barOnBack'],
     [/goblet|front squat|thruster|rack carry|push press/i, 'frontRack'],
     [/push-up|\bdip\b(?!-bar row)|bird dog|bear|donkey/i, 'palmSupport'],
     [/plank/i, 'palmSupport forearmSupport'],
