@@ -113,9 +113,8 @@ test.describe('for a subscriber', () => {
       [shelfKey('seeded', 'digest', 0), '{'],
     ]);
     await openProgress(page);
-    await expect(page.getByText('The charts leave out 1 earlier block')).toBeVisible();
-
     await page.getByRole('radio', { name: 'All time' }).click();
+    await expect(page.getByText('The charts leave out 1 earlier block')).toBeVisible();
     const statuses = [...history.archive.slice(1), history.training]
       .flatMap(({ block }) => sessionsOf(block))
       .map(({ status }) => status);

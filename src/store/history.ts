@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { create } from 'zustand';
 
 import { repository } from '@/data/repositories';
 import { catalogue } from '@/data/seed';
+import type { LocalDate } from '@/domain/calendar/dates';
 import { digestOf, type BlockDigest } from '@/domain/progress/digest';
 import type { BlockRecord } from '@/domain/training/types';
 
@@ -15,77 +15,82 @@ export interface History {
   unreadable: number;
 }
 
-interface Loaded extends History {
-  /** Where each of `digests` lies on the shelf. */
-  places: number[];
-}
-
-const useHistoryStore = create<{ history: Loaded | null }>(() => ({ history: null }));
-let loading: Promise<Loaded> | null = null;
+/** By place on the current shelf. An archived block never changes. */
+const known = new Map<number, BlockDigest>();
 
 useTrainingStore.subscribe((state, before) => {
-  if (state.shelf === before.shelf && state.archived === before.archived) return;
-  loading = null;
-  useHistoryStore.setState({ history: null });
+  if (state.shelf !== before.shelf) known.clear();
 });
 
-async function digestAt(shelf: string, place: number): Promise<BlockDigest | null> {
+async function readDigest(shelf: string, place: number): Promise<BlockDigest | null> {
   const digest = await repository.readDigest(shelf, place);
   if (digest.kind === 'found') return digest.value;
   const record = await repository.readBlock(shelf, place);
   return record.kind === 'found' ? digestOf(record.value.block, catalogue) : null;
 }
 
-async function readHistory(): Promise<Loaded> {
+/** A browser's storage answers without ever letting the screen draw. */
+const READS_BETWEEN_PAUSES = 12;
+
+/** The archive from its latest block back, as far as the first one that `isLast` accepts. */
+async function readBack(isLast: (digest: BlockDigest) => boolean) {
   const { shelf, archived } = useTrainingStore.getState();
-  const all = await Promise.all(Array.from({ length: archived }, (_, at) => digestAt(shelf, at)));
-  const places = all.flatMap((digest, place) => (digest ? [place] : []));
-  const digests = all.filter((digest) => digest !== null);
-  return { digests, places, unreadable: archived - digests.length };
+  const found: { place: number; digest: BlockDigest | null }[] = [];
+  for (let place = archived - 1, reads = 0; place >= 0; place--) {
+    if (!known.has(place) && ++reads % READS_BETWEEN_PAUSES === 0)
+      await new Promise((resolve) => setTimeout(resolve));
+    const digest = known.get(place) ?? (await readDigest(shelf, place));
+    if (useTrainingStore.getState().shelf !== shelf) return [];
+    if (digest) known.set(place, digest);
+    found.unshift({ place, digest });
+    if (digest && isLast(digest)) break;
+  }
+  return found;
 }
 
-/** Read once, and again whenever the archive has changed. */
-export async function loadHistory(): Promise<Loaded> {
-  const mine = (loading ??= readHistory());
-  const history = await mine;
-  if (loading !== mine) return loadHistory();
-  useHistoryStore.setState({ history });
-  return history;
-}
-
-/** Null while it loads. */
-export function useHistory(): History | null {
-  const history = useHistoryStore((state) => state.history);
-  useEffect(() => {
-    if (!history) void loadHistory();
-  }, [history]);
-  return history;
+/** Every archived block that can hold anything from `since` on. */
+export async function loadHistory(since: LocalDate = ''): Promise<History> {
+  const found = await readBack((digest) => digest.startDate < since);
+  const digests = found.flatMap(({ digest }) => digest ?? []);
+  return { digests, unreadable: found.length - digests.length };
 }
 
 export type ArchivedBlock =
   { status: 'ready'; record: BlockRecord } | { status: 'loading' | 'missing' | 'unreadable' };
 
 export async function loadArchivedBlock(blockId: string): Promise<ArchivedBlock> {
-  const { digests, places } = await loadHistory();
-  const place = places[digests.findIndex((digest) => digest.blockId === blockId)];
-  if (place === undefined) return { status: 'missing' };
-  const reading = await repository.readBlock(useTrainingStore.getState().shelf, place);
+  const [oldest] = await readBack((digest) => digest.blockId === blockId);
+  if (oldest?.digest?.blockId !== blockId) return { status: 'missing' };
+  const reading = await repository.readBlock(useTrainingStore.getState().shelf, oldest.place);
   return reading.kind === 'found'
     ? { status: 'ready', record: reading.value }
     : { status: 'unreadable' };
 }
 
-/** Without an id it is `missing`. */
-export function useArchivedBlock(blockId: string | undefined): ArchivedBlock {
-  const [loaded, setLoaded] = useState<{ blockId: string; block: ArchivedBlock } | null>(null);
+/** The latest answer to `load` for this archive, with the argument that it was for. */
+function useLoaded<Value>(load: (argument: string) => Promise<Value>, argument?: string) {
+  const archive = useTrainingStore((state) => `${state.shelf} ${state.archived}`);
+  const [loaded, setLoaded] = useState<{ archive: string; argument: string; value: Value }>();
   useEffect(() => {
-    if (blockId === undefined) return;
+    if (argument === undefined) return;
     let wanted = true;
-    void loadArchivedBlock(blockId).then((block) => wanted && setLoaded({ blockId, block }));
+    void load(argument).then((value) => wanted && setLoaded({ archive, argument, value }));
     return () => {
       wanted = false;
     };
-  }, [blockId]);
+  }, [load, argument, archive]);
+  return loaded?.archive === archive ? loaded : undefined;
+}
+
+/** Null at first. While another `since` loads it keeps the last history, and says which that is. */
+export function useHistory(since: LocalDate = ''): (History & { since: LocalDate }) | null {
+  const loaded = useLoaded(loadHistory, since);
+  return loaded ? { ...loaded.value, since: loaded.argument } : null;
+}
+
+/** Without an id it is `missing`. */
+export function useArchivedBlock(blockId: string | undefined): ArchivedBlock {
+  const loaded = useLoaded(loadArchivedBlock, blockId);
   if (blockId === undefined) return { status: 'missing' };
-  return loaded?.blockId === blockId ? loaded.block : { status: 'loading' };
+  return loaded?.argument === blockId ? loaded.value : { status: 'loading' };
 }

@@ -51,13 +51,6 @@ function Columns({ columns, x, y }: Scales & { columns: Tally[] }) {
 
 export function AdherenceCard({ adherence }: { adherence: Adherence }) {
   const { done, skipped, percent, period, columns } = adherence;
-  if (percent === null)
-    return (
-      <Card title="Adherence">
-        <Txt tone="muted">No workouts in this period.</Txt>
-      </Card>
-    );
-
   const { label, tick } = PERIODS[period];
   const last = columns.length - 1;
   const named = unique(last < 3 ? [0, Math.min(1, last), last] : [0, last]);

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 
-import { colors, fonts } from '@/theme';
+import { colors, COLUMN_WIDTH, fonts, space } from '@/theme';
 
 const HEIGHT = 184;
 const EDGE = { top: 28, right: 8, bottom: 24, left: 40 };
@@ -27,7 +27,9 @@ interface Props {
 
 /** The axes and grid that the charts share. */
 export function Plot({ label, unit, ticks, dates, children }: Props) {
-  const [width, setWidth] = useState(0);
+  // The width inside a card on a page, so that the first frame has the chart. Layout corrects it.
+  const likely = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 4 * space.lg - 2;
+  const [width, setWidth] = useState(likely);
   const low = Math.min(...ticks);
   const high = Math.max(...ticks);
   const x = (fraction: number) => EDGE.left + fraction * (width - EDGE.left - EDGE.right);

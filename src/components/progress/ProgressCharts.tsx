@@ -4,11 +4,12 @@ import { ActivityIndicator } from 'react-native';
 
 import { Blank, Card, Notice, Segmented } from '@/components/ui';
 import { catalogue } from '@/data/seed';
+import type { LocalDate } from '@/domain/calendar/dates';
 import { counted } from '@/domain/common/words';
 import { CEILING } from '@/domain/plan/budget';
-import { digestOf } from '@/domain/progress/digest';
-import { adherenceIn, liftsIn, startOf, weeksSoFar, type Span } from '@/domain/progress/series';
-import type { Training } from '@/domain/training/types';
+import { digestOf, type BlockDigest } from '@/domain/progress/digest';
+import { progressOf, startOf, type Span } from '@/domain/progress/series';
+import type { Profile, Training } from '@/domain/training/types';
 import { useToday } from '@/hooks/use-today';
 import { useHistory } from '@/store/history';
 import { useTraining } from '@/store/training';
@@ -24,50 +25,57 @@ const SPANS = [
   { value: 'all', title: 'All time' },
 ] as const;
 
-function Charts({ training: { block, profile } }: { training: Training }) {
-  const history = useHistory();
+interface CardsProps {
+  digests: BlockDigest[];
+  since: LocalDate;
+  profile: Profile;
+  /** Whether a longer period would show more. */
+  hasEarlier: boolean;
+}
+
+function Cards({ digests, since, profile, hasEarlier }: CardsProps) {
+  const { lifts, adherence, trainedWeeks } = progressOf(digests, since, useToday());
+  if (trainedWeeks.length === 0)
+    return (
+      <Card>
+        <Blank
+          icon="stats-chart-outline"
+          title={hasEarlier ? 'No workouts in this period' : 'Your charts start with one workout'}
+          text="Log a set, and your strength, weekly sets and workouts done appear here."
+          action={{ title: 'Go to Home', onPress: () => router.navigate('/') }}
+        />
+      </Card>
+    );
+  return (
+    <>
+      <StrengthCard lifts={lifts} units={profile.units} />
+      <AdherenceCard adherence={adherence} />
+      <SetsCard weeks={trainedWeeks} ceiling={CEILING[profile.experience]} />
+    </>
+  );
+}
+
+function Charts({ training: { block, profile, lastTrainedOn } }: { training: Training }) {
   const today = useToday();
+  const recently = startOf('recent', today);
   const [chosenSpan, setSpan] = useState<Span | null>(null);
+  const span = chosenSpan ?? (lastTrainedOn && lastTrainedOn < recently ? 'all' : 'recent');
+  const history = useHistory(startOf(span, today));
   if (!history) return <ActivityIndicator aria-label="Loading your history" color={colors.muted} />;
 
   const digests = [...history.digests, digestOf(block, catalogue)];
-  const weeks = weeksSoFar(digests, today);
-  const trained = weeks.filter((week) => week.done > 0);
-  const isRecent = trained.map((week) => week.startDate >= startOf('recent', today));
-  const span = chosenSpan ?? (isRecent.includes(true) ? 'recent' : 'all');
-
+  const hasEarlier = digests.some((digest) => digest.startDate < recently);
   return (
     <>
+      {hasEarlier && <Segmented label="Period" options={SPANS} value={span} onChange={setSpan} />}
       {history.unreadable > 0 && (
         <Notice
           tint="caution"
           icon="warning"
-          text={`The charts leave out ${counted(history.unreadable, 'earlier block')} that could not be read. Nothing was deleted. Restoring an export can bring it back.`}
+          text={`The charts leave out ${counted(history.unreadable, 'earlier block')} that could not be read. Nothing was deleted.`}
         />
       )}
-      {trained.length === 0 ? (
-        <Card>
-          <Blank
-            icon="stats-chart-outline"
-            title="Your charts start with one workout"
-            text="Log a set, and your strength, weekly sets and workouts done appear here."
-            action={{ title: 'Go to Home', onPress: () => router.navigate('/') }}
-          />
-        </Card>
-      ) : (
-        <>
-          {isRecent.includes(false) && (
-            <Segmented label="Period" options={SPANS} value={span} onChange={setSpan} />
-          )}
-          <StrengthCard
-            lifts={liftsIn(digests)}
-            from={startOf(span, today)}
-            units={profile.units}
-          />
-          <AdherenceCard adherence={adherenceIn(weeks, startOf(span, today))} />
-          <SetsCard weeks={trained} ceiling={CEILING[profile.experience]} />
-        </>
-      )}
+      <Cards digests={digests} since={history.since} profile={profile} hasEarlier={hasEarlier} />
     </>
   );
 }

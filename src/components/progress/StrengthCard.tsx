@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { Card, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
-import type { LocalDate } from '@/domain/calendar/dates';
 import type { Estimate } from '@/domain/progress/digest';
 import { strengthSeries } from '@/domain/progress/series';
 import type { Units } from '@/domain/training/types';
@@ -12,11 +11,10 @@ import { StrengthChart } from './StrengthChart';
 
 interface Props {
   lifts: Map<string, Estimate[]>;
-  from: LocalDate;
   units: Units;
 }
 
-export function StrengthCard({ lifts, from, units }: Props) {
+export function StrengthCard({ lifts, units }: Props) {
   const [chosen, setChosen] = useState('');
   const ids = [...lifts.keys()];
   const id = lifts.has(chosen) ? chosen : ids[0];
@@ -31,7 +29,7 @@ export function StrengthCard({ lifts, from, units }: Props) {
         <>
           <LiftPicker ids={ids} value={id} onChange={setChosen} />
           <StrengthChart
-            series={strengthSeries(lifts.get(id) ?? [], from)}
+            series={strengthSeries(lifts.get(id) ?? [])}
             exercise={catalogue.exercise(id)}
             units={units}
           />

@@ -28,7 +28,7 @@ export function StrengthChart({ series, exercise, units }: Props) {
   const points = series.points.map(([on, kg]) => ({ on, value: toTenth(exactIn(kg, units)) }));
   const [first] = points;
   const last = points.at(-1);
-  if (!first || !last) return <Txt tone="muted">No sets of this lift in this period.</Txt>;
+  if (!first || !last) return null;
 
   const { label } = PERIODS[series.period];
   const unit = loadUnit(units, exercise);

@@ -15,12 +15,12 @@ export const startOf = (span: Span, today: LocalDate): LocalDate =>
 const MOST_POINTS = 60;
 const MOST_COLUMNS = 14;
 
-/** Every lift with its estimates, oldest first. The latest block leads, in its own order. */
-export function liftsIn(digests: readonly BlockDigest[]): Map<string, Estimate[]> {
+/** Each lift's estimates from `since` on. The latest block's lifts lead, in its own order. */
+function liftsIn(digests: readonly BlockDigest[], since: LocalDate): Map<string, Estimate[]> {
   const lifts = new Map<string, Estimate[]>();
-  for (const digest of [...digests].reverse()) {
-    for (const { exerciseId, estimates } of digest.lifts)
-      lifts.set(exerciseId, [...estimates, ...(lifts.get(exerciseId) ?? [])]);
+  for (const { exerciseId, estimates } of [...digests].reverse().flatMap((each) => each.lifts)) {
+    const shown = estimates.filter(([on]) => on >= since);
+    if (shown.length > 0) lifts.set(exerciseId, shown.concat(lifts.get(exerciseId) ?? []));
   }
   return lifts;
 }
@@ -31,10 +31,9 @@ export interface StrengthSeries {
   points: Estimate[];
 }
 
-export function strengthSeries(estimates: readonly Estimate[], from: LocalDate): StrengthSeries {
-  const shown = estimates.filter(([on]) => on >= from);
-  const period = shown.length > MOST_POINTS ? 'month' : 'day';
-  const points = byPeriod(shown, ([on]) => on, period).map((group): Estimate => {
+export function strengthSeries(estimates: readonly Estimate[]): StrengthSeries {
+  const period = estimates.length > MOST_POINTS ? 'month' : 'day';
+  const points = byPeriod(estimates, ([on]) => on, period).map((group): Estimate => {
     const [[on]] = group;
     return [
       period === 'month' ? `${on.slice(0, 7)}-01` : on,
@@ -43,12 +42,6 @@ export function strengthSeries(estimates: readonly Estimate[], from: LocalDate):
   });
   return { period, points };
 }
-
-/** The weeks of every block that have begun, or were trained ahead of time, oldest first. */
-export const weeksSoFar = (digests: readonly BlockDigest[], today: LocalDate): WeekDigest[] =>
-  digests
-    .flatMap((digest) => digest.weeks)
-    .filter((week) => week.done + week.skipped > 0 || (week.toDo > 0 && week.startDate <= today));
 
 /** The muscles worked in a week, most sets first. */
 export const setsByMuscle = ({ sets }: WeekDigest): { muscle: Muscle; sets: number }[] =>
@@ -59,8 +52,8 @@ export const setsByMuscle = ({ sets }: WeekDigest): { muscle: Muscle; sets: numb
 export type Tally = Pick<WeekDigest, 'done' | 'skipped' | 'toDo'>;
 
 export interface Adherence extends Tally {
-  /** Of the sessions that are done or skipped; null before there is one. */
-  percent: number | null;
+  /** Of the sessions that are done or skipped. */
+  percent: number;
   period: Period;
   columns: (Tally & { date: LocalDate })[];
 }
@@ -72,19 +65,32 @@ const tallyOf = (weeks: readonly WeekDigest[]): Tally => ({
 });
 
 /** A week counts in the period that it starts in. */
-export function adherenceIn(weeks: readonly WeekDigest[], from: LocalDate): Adherence {
-  const shown = weeks.filter((week) => week.startDate >= from);
-  const groupsBy = (period: Period) => byPeriod(shown, (week) => week.startDate, period);
+function adherenceIn(weeks: readonly WeekDigest[]): Adherence {
+  const groupsBy = (period: Period) => byPeriod(weeks, (week) => week.startDate, period);
   const period =
     (['week', 'month'] as const).find((each) => groupsBy(each).length <= MOST_COLUMNS) ?? 'year';
-  const total = tallyOf(shown);
+  const total = tallyOf(weeks);
   const settled = total.done + total.skipped;
   // 100% means every one.
   const most = total.skipped > 0 ? 99 : 100;
   return {
     ...total,
-    percent: settled > 0 ? Math.min(most, Math.round((total.done / settled) * 100)) : null,
+    percent: settled && Math.min(most, Math.round((total.done / settled) * 100)),
     period,
     columns: groupsBy(period).map((group) => ({ date: group[0].startDate, ...tallyOf(group) })),
+  };
+}
+
+/** What the charts show of these blocks, oldest first, from `since` on. */
+export function progressOf(digests: readonly BlockDigest[], since: LocalDate, today: LocalDate) {
+  const weeks = digests
+    .flatMap((digest) => digest.weeks)
+    .filter((week) => week.startDate >= since)
+    // A week that has not begun counts only if it was trained ahead of time.
+    .filter((week) => week.done + week.skipped > 0 || (week.toDo > 0 && week.startDate <= today));
+  return {
+    lifts: liftsIn(digests, since),
+    adherence: adherenceIn(weeks),
+    trainedWeeks: weeks.filter((week) => week.done > 0),
   };
 }

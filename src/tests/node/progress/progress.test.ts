@@ -3,14 +3,7 @@ import { catalogue } from '@/data/seed';
 import { plusDays } from '@/domain/calendar/dates';
 import { digestOf } from '@/domain/progress/digest';
 import { estimatedMax } from '@/domain/progress/one-rep-max';
-import {
-  adherenceIn,
-  liftsIn,
-  setsByMuscle,
-  startOf,
-  strengthSeries,
-  weeksSoFar,
-} from '@/domain/progress/series';
+import { progressOf, setsByMuscle, startOf, strengthSeries } from '@/domain/progress/series';
 import { refresh } from '@/domain/schedule/refresh';
 import { nextSession, sessionsOf, withSession } from '@/domain/training/sessions';
 import { skipSession } from '@/domain/workout/lifecycle';
@@ -18,8 +11,7 @@ import { contextAt } from '@/tests/support/context';
 import { playSession, trainingWith } from '@/tests/support/training';
 
 const digest = ({ block }) => digestOf(block, catalogue);
-const adherenceOn = (today, ...trainings) =>
-  adherenceIn(weeksSoFar(trainings.map(digest), today), '');
+const adherenceOn = (today, ...trainings) => progressOf(trainings.map(digest), '', today).adherence;
 const skipNext = (training, on) =>
   skipSession(nextSession(training.block).id)(training, contextAt(on));
 
@@ -66,20 +58,26 @@ test('a session gives its best set on the day it was done, and only logged sets 
   ]);
 });
 
-test('lifts join across blocks in date order, the latest block’s first', () => {
-  const lifts = liftsIn([
-    { lifts: ['deadlift', 'back-squat'].map((id) => ({ exerciseId: id, estimates: [['a', 1]] })) },
-    { lifts: [{ exerciseId: 'back-squat', estimates: [['b', 2]] }] },
-  ]);
+test('lifts join across blocks within the period, the latest block’s first', () => {
+  const lift = (exerciseId, ...days) => ({ exerciseId, estimates: days.map((day) => [day, 100]) });
+  const earlier = [
+    lift('bench-press', '2027-01-04'),
+    lift('deadlift', '2027-01-08'),
+    lift('back-squat', '2027-01-06', '2027-01-07'),
+  ];
+  const blocks = [earlier, [lift('back-squat', '2027-02-01')]].map((lifts) => ({
+    lifts,
+    weeks: [],
+  }));
+  const { lifts } = progressOf(blocks, startOf('recent', '2027-03-31'), '2027-03-31');
   expect([...lifts.keys()]).toEqual(['back-squat', 'deadlift']);
-  expect(lifts.get('back-squat').flat()).toEqual(['a', 1, 'b', 2]);
+  expect(lifts.get('back-squat').map(([on]) => on)).toEqual(['2027-01-07', '2027-02-01']);
 });
 
-test('a span keeps its own days, and a long one shows the best of each month', () => {
+test('a short series shows each day, and a long one the best of each month', () => {
   const daily = Array.from({ length: 90 }, (_, day) => [plusDays('2027-01-01', day), day % 40]);
-  expect(startOf('recent', '2027-03-31')).toBe('2027-01-07');
-  expect(strengthSeries(daily, '2027-03-30')).toEqual({ period: 'day', points: daily.slice(88) });
-  expect(strengthSeries(daily, startOf('all', '2027-03-31'))).toEqual({
+  expect(strengthSeries(daily.slice(88))).toEqual({ period: 'day', points: daily.slice(88) });
+  expect(strengthSeries(daily)).toEqual({
     period: 'month',
     points: [
       ['2027-01-01', 30],
@@ -116,8 +114,8 @@ describe('adherence', () => {
     ]);
   });
 
-  test('has no figure before a first workout', () => {
-    expect(adherenceOn('2027-01-04', trainingWith()).percent).toBeNull();
+  test('has nothing to show before a first workout', () => {
+    expect(progressOf([digest(trainingWith())], '', '2027-01-04').trainedWeeks).toEqual([]);
   });
 
   test.each([
@@ -131,7 +129,7 @@ describe('adherence', () => {
       skipped: index === 0 ? 1 : 0,
       toDo: 0,
     }));
-    const adherence = adherenceIn(weeks, '');
+    const { adherence } = progressOf([{ weeks, lifts: [] }], '', '2040-01-01');
     expect(adherence).toMatchObject({ period, done: count * 4, skipped: 1 });
     expect(adherence.columns).toHaveLength(columns);
     expect(adherence.percent).toBeLessThan(100);

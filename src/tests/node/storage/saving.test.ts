@@ -167,6 +167,14 @@ describe('a new block', () => {
   });
 });
 
+test('the history of a period reads back only to the block that began before it', async () => {
+  const year = dataOf(historyOf(1));
+  const disk = diskWith(year);
+  const { digests } = await (await launch(disk)).loadHistory('2026-11-20');
+  expect(digests.map(({ startDate }) => startDate)).toEqual(['2026-11-09', '2026-12-07']);
+  expect(disk.reads).toHaveLength(3);
+});
+
 describe('the chat', () => {
   const chat = Array.from({ length: 520 }, (_, index) => message(index));
 
