@@ -1,22 +1,20 @@
 import type { Page } from '@playwright/test';
 
+import { button } from './onboard';
 import { expect } from './test';
-
-const named = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Opens the keypad of a big number, types into it and saves. */
 async function typeInto(page: Page, number: RegExp, text: string) {
-  await named(page, number).click();
+  await button(page, number).click();
   await page.getByRole('dialog').getByRole('textbox').fill(text);
-  await named(page, 'Save').click();
+  await button(page, 'Save').click();
 }
 
 export const typeWeight = (page: Page, text: string) => typeInto(page, /^Weight, /, text);
 export const typeReps = (page: Page, text: string) =>
   typeInto(page, /^(Reps|Seconds)( each side)?, /, text);
 
-export const skipWarmUp = (page: Page) => named(page, 'Skip warm-up').click();
+export const skipWarmUp = (page: Page) => button(page, 'Skip warm-up').click();
 
 interface Options {
   topOfRange?: boolean;
@@ -26,17 +24,17 @@ interface Options {
 
 /** Logs the set on screen. */
 export async function playSet(page: Page, { topOfRange, firstWeight = '60' }: Options = {}) {
-  await expect(named(page, 'Set done')).toBeVisible();
-  if (await named(page, 'Weight, not set').isVisible()) await typeWeight(page, firstWeight);
+  await expect(button(page, 'Set done')).toBeVisible();
+  if (await button(page, 'Weight, not set').isVisible()) await typeWeight(page, firstWeight);
   if (topOfRange) await typeReps(page, /\d+$/.exec(await page.getByText(/aim for/).innerText())[0]);
-  await named(page, 'Set done').click();
+  await button(page, 'Set done').click();
 }
 
 /** From anywhere in the player to the Summary, by accessible names only. Returns the sets logged. */
 export async function playWorkout(page: Page, options: Options = {}) {
   const summary = page.getByRole('heading', { name: 'Summary' });
-  const skip = named(page, /^Skip (warm-up|rest)$/);
-  await expect(skip.or(named(page, 'Set done'))).toBeVisible();
+  const skip = button(page, /^Skip (warm-up|rest)$/);
+  await expect(skip.or(button(page, 'Set done'))).toBeVisible();
   for (let sets = 1; ; sets++) {
     if (await skip.isVisible()) await skip.click();
     await playSet(page, options);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Touch, Txt } from '@/components/ui';
 import type { Rest } from '@/domain/training/types';
 import { describeRamp, describeSets } from '@/domain/workout/wording';
-import { space } from '@/theme';
+import { space, typeStyles } from '@/theme';
 
 import { Overtime } from './Overtime';
 import { MAX_TEXT_SCALE, useSizes } from './sizes';
@@ -22,9 +22,9 @@ export function ExerciseHeading({ current, rest, onDetails }: Props) {
   const sizes = useSizes();
   const history = last
     ? `Last time ${describeSets(last.sets, exercise, profile.units)}`
-    : 'First time here';
-  // A barbell lift always has this line, so that the numbers stay put when a ramp appears.
-  const hasRampLine = exercise.isBarbell && position.earlier.length === 0;
+    : 'Your first time';
+  // The line is there before a ramp is, so that the numbers stay put as the weight is stepped up.
+  const hasRampLine = sizes.roomy && exercise.isBarbell && position.earlier.length === 0;
   const rampLine = ramp.length > 0 ? describeRamp(ramp, profile.units) : '';
   const name = exercise.name.length > 24 ? sizes.name - 3 : sizes.name;
   const note = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE };
@@ -38,17 +38,26 @@ export function ExerciseHeading({ current, rest, onDetails }: Props) {
       >
         <View style={styles.words}>
           <Txt
-            variant="heading"
-            role="none"
-            aria-level={undefined}
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={{ fontSize: name, lineHeight: name + 5 }}
+            style={[typeStyles.heading, { fontSize: name, lineHeight: name + 5 }]}
           >
             {exercise.name}
           </Txt>
-          <Txt variant={sizes.roomy ? 'body' : 'small'} tone="muted" {...note}>
-            {history}
-          </Txt>
+          <View style={styles.row}>
+            <Txt
+              variant={sizes.roomy ? 'body' : 'small'}
+              tone="muted"
+              {...note}
+              style={styles.history}
+            >
+              {history}
+            </Txt>
+            {!sizes.roomy && ramp.length > 0 && (
+              <Txt variant="label" tone="done" {...note} style={styles.rampMark}>
+                Ramp up
+              </Txt>
+            )}
+          </View>
           {hasRampLine && (
             <Txt variant="small" tone="done" {...note}>
               {rampLine || '\u00a0'}
@@ -79,6 +88,8 @@ export function ExerciseHeading({ current, rest, onDetails }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  history: { flexShrink: 1 },
+  rampMark: { flexShrink: 0 },
   spaced: { marginTop: space.xs },
   set: { flex: 1, textTransform: 'uppercase' },
 });

@@ -46,7 +46,7 @@ export function ExerciseSets({ exerciseId, positions, units, aside, onCorrect, c
     return logged && onCorrect ? (
       <Touch
         key={position.index}
-        label={`Correct ${describePosition(position, exercise)}, ${result}`}
+        label={`Edit ${describePosition(position, exercise)}, ${result}`}
         onPress={() => onCorrect(position)}
         style={styles.set}
       >

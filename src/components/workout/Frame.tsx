@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Controls, type Action, type MainAction } from './Controls';
 import { Announce } from './feedback';
@@ -21,12 +22,14 @@ interface Props {
 /** The player under its top bar: the content, and the buttons at the thumb. */
 export function Frame({ announcement, main, others, covered, ...stage }: Props) {
   return (
-    <>
+    <TapGuard view={`${stage.view} ${covered}`} style={styles.fill}>
       <Announce text={announcement} />
       <Stage {...stage} />
-      <TapGuard view={`${stage.view} ${covered}`}>
-        <Controls main={main} others={others} />
-      </TapGuard>
-    </>
+      <Controls main={main} others={others} />
+    </TapGuard>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

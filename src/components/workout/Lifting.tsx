@@ -75,7 +75,7 @@ export function Lifting({
   };
   const stop = (running: Timer) => {
     const { seconds, timer } = stopHold(running, Date.now());
-    edit({ timer, reps: seconds ?? entry.reps });
+    edit({ timer, reps: seconds });
   };
 
   const onUndo = undoable ? () => undo(undoable) : undefined;
@@ -133,7 +133,7 @@ export function Lifting({
       </Frame>
     );
 
-  const lead = hold ? 'Time is up. ' : rest ? 'Rest is over. ' : '';
+  const lead = hold ? 'Hold finished. ' : rest ? 'Rest is over. ' : '';
   return (
     <Frame
       view={`set ${place}`}

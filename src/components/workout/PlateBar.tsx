@@ -8,10 +8,8 @@ import { PLATE_SIZES } from '@/domain/weight/plates';
 import { describePlates } from '@/domain/workout/wording';
 import { colors, plateColors } from '@/theme';
 
-import { Caption } from './Caption';
-
 /** More plates than this are drawn once for each size, with a count. */
-const MOST_DRAWN = 6;
+const MOST_DRAWN = 5;
 
 const COLOURS: Record<Units, (keyof typeof plateColors)[]> = {
   kg: ['red', 'blue', 'yellow', 'green', 'white'],
@@ -26,14 +24,14 @@ interface PlateProps {
   count?: number;
 }
 
-export function Plate({ size, units, height, count = 1 }: PlateProps) {
+function Plate({ size, units, height, count = 1 }: PlateProps) {
   const rank = PLATE_SIZES[units].indexOf(size);
   const { fill, text } = plateColors[COLOURS[units][rank] ?? 'steel'];
-  const fontSize = Math.round(height * 0.25) + 8;
+  const fontSize = Math.round(height * 0.17) + 11;
   const label = { color: text, fontSize: size % 1 ? fontSize - 3 : fontSize, lineHeight: fontSize };
   const shape = {
-    width: Math.round(height * 0.35) + 20,
-    minHeight: Math.round(height * (1 - rank * 0.08)),
+    width: Math.round(height * 0.22) + 23,
+    minHeight: Math.round(height * (1 - rank * 0.085)),
     backgroundColor: fill,
   };
   return (
@@ -60,30 +58,38 @@ interface Props {
 
 /** One end of the bar, with the plates that make `load`. */
 export function PlateBar({ load, kit, height, onPress }: Props) {
-  const { perSide, caption, spoken, exact } = describePlates(load, kit);
+  const { perSide, caption, warning, spoken } = describePlates(load, kit);
   const grouped = perSide.length > MOST_DRAWN;
+  const words = { variant: 'small', maxFontSizeMultiplier: 1.15 } as const;
   return (
     <Touch
       testID="plates"
       label={`${spoken}. Plates I have`}
       onPress={onPress}
-      style={styles.whole}
+      style={[styles.bar, { height }]}
     >
-      <View style={[styles.bar, { height }]}>
-        <View style={styles.shaft} />
-        <View style={styles.collar} />
-        {(grouped ? unique(perSide) : perSide).map((size, index) => (
-          <Plate
-            key={index}
-            size={size}
-            units={kit.units}
-            height={height}
-            count={grouped ? perSide.filter((other) => other === size).length : 1}
-          />
-        ))}
-        <View style={[styles.sleeve, perSide.length === 0 && styles.emptySleeve]} />
+      <View style={styles.shaft} />
+      <View style={styles.collar} />
+      {(grouped ? unique(perSide) : perSide).map((size, index) => (
+        <Plate
+          key={index}
+          size={size}
+          units={kit.units}
+          height={height}
+          count={grouped ? perSide.filter((other) => other === size).length : 1}
+        />
+      ))}
+      <View style={[styles.sleeve, perSide.length === 0 && styles.emptySleeve]} />
+      <View style={styles.words}>
+        <Txt {...words} tone="muted">
+          {caption}
+        </Txt>
+        {warning ? (
+          <Txt {...words} tone="accent">
+            {warning}
+          </Txt>
+        ) : null}
       </View>
-      <Caption text={caption} tone={exact ? 'muted' : 'accent'} />
     </Touch>
   );
 }
@@ -91,7 +97,7 @@ export function PlateBar({ load, kit, height, onPress }: Props) {
 const steel = { backgroundColor: colors.outline, borderRadius: 2 };
 
 const styles = StyleSheet.create({
-  whole: { gap: 4 },
+  words: { marginLeft: 5 },
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3 },
   shaft: { ...steel, width: 28, height: 6, flexShrink: 20, marginRight: -4 },
   collar: { ...steel, width: 6, height: 22 },

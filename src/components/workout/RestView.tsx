@@ -14,7 +14,7 @@ import {
   describeSets,
 } from '@/domain/workout/wording';
 import { act } from '@/store/training';
-import { colors, radius, space } from '@/theme';
+import { colors, radius, space, TOUCH_SIZE } from '@/theme';
 
 import { PlateBar } from './PlateBar';
 import { RestHint } from './RestHint';
@@ -85,7 +85,7 @@ function NextSet({ current, onType, onPlates }: Pick<Props, 'current' | 'onType'
         <PlateBar
           load={entry.load}
           kit={profile}
-          height={Math.max(34, sizes.plate - 12)}
+          height={Math.max(TOUCH_SIZE, sizes.plate - 20)}
           onPress={onPlates}
         />
       )}
@@ -110,12 +110,12 @@ export function RestView({ rest, logged, onCorrect, ...next }: Props) {
       />
       <View style={styles.row}>
         <AdjustButton seconds={-REST_STEP_SECONDS} />
-        <Touch label={`Correct the last set, ${result}`} onPress={onCorrect} style={styles.correct}>
+        <Touch label={`Edit the last set, ${result}`} onPress={onCorrect} style={styles.correct}>
           <Txt variant="label" centred numberOfLines={1} maxFontSizeMultiplier={1.15}>
             {result}
           </Txt>
           <Txt variant="label" tone="accent" maxFontSizeMultiplier={1.15}>
-            Correct
+            Edit
           </Txt>
         </Touch>
         <AdjustButton seconds={REST_STEP_SECONDS} />

@@ -21,7 +21,7 @@ interface Props {
 
 /** The weight, its plates, and the reps or seconds. */
 export function SetNumbers({ current, onType, onPlates, onStartHold }: Props) {
-  const { exercise, profile, entry, position, usual, edit } = current;
+  const { exercise, profile, entry, position, usual, hold, edit } = current;
   const { units } = profile;
   const { load, reps } = entry;
   const sizes = useSizes();
@@ -54,7 +54,7 @@ export function SetNumbers({ current, onType, onPlates, onStartHold }: Props) {
         />
       )}
       {loaded && (showsPlates || load === null || usual === null) && (
-        <View style={[styles.middle, exercise.isBarbell && { minHeight: sizes.plate + 22 }]}>
+        <View style={[styles.middle, exercise.isBarbell && { minHeight: sizes.plate }]}>
           {showsPlates ? (
             <PlateBar load={load} kit={profile} height={sizes.plate} onPress={onPlates} />
           ) : (
@@ -89,7 +89,7 @@ export function SetNumbers({ current, onType, onPlates, onStartHold }: Props) {
       )}
       {timed && (
         <Button
-          title="Start timer"
+          title={hold ? 'Time it again' : 'Start timer'}
           icon="play"
           kind="secondary"
           compact={!sizes.roomy}

@@ -4,17 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChangeList } from '@/components/review/ChangeList';
 import { InjuryQuestion } from '@/components/review/InjuryQuestion';
-import { Button, Card, HeroCard, Notice, Page, Txt } from '@/components/ui';
+import { PainAdvice } from '@/components/review/PainAdvice';
+import { Button, Card, HeroCard, Page, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { longDate } from '@/domain/calendar/dates';
-import { AREA_LABELS } from '@/domain/catalogue/labels';
-import { unique } from '@/domain/common/lists';
-import { listOf } from '@/domain/common/words';
-import { PAIN_ADVICE } from '@/domain/safety/advice';
 import { isLogged } from '@/domain/training/sessions';
 import type { BlockRecord, Session } from '@/domain/training/types';
 import { exerciseRecords, type Position } from '@/domain/workout/position';
-import { sessionTotals } from '@/domain/workout/totals';
+import { sessionTotals, totalReps } from '@/domain/workout/totals';
 import { formatVolume } from '@/domain/workout/wording';
 import { useTraining } from '@/store/training';
 import { space } from '@/theme';
@@ -33,15 +30,16 @@ interface Props {
 function Figure({ label, value, unit }: { label: string; value: string; unit?: string }) {
   return (
     <View accessible role="group" aria-label={[`${label}:`, value, unit].filter(Boolean).join(' ')}>
-      <Txt variant="figure" maxFontSizeMultiplier={1.2}>
-        {value}
+      <View style={styles.amount}>
+        <Txt variant="figure" maxFontSizeMultiplier={1.2}>
+          {value}
+        </Txt>
         {unit ? (
-          <Txt variant="number" tone="muted" maxFontSizeMultiplier={1.2} style={styles.unit}>
-            {' '}
+          <Txt variant="number" tone="muted" maxFontSizeMultiplier={1.2}>
             {unit}
           </Txt>
         ) : null}
-      </Txt>
+      </View>
       <Txt variant="small" tone="muted">
         {label}
       </Txt>
@@ -55,17 +53,13 @@ export function Summary({ record, session, justFinished }: Props) {
   const { units } = profile;
   const [correcting, setCorrecting] = useState<Position | null>(null);
   const { volumeKg, sets, seconds } = sessionTotals(session, catalogue);
-  const hurt = unique(
-    record.painReports.flatMap(({ sessionId, area }) =>
-      sessionId === session.id ? AREA_LABELS[area] : [],
-    ),
-  );
+  const hurt = record.painReports.filter(({ sessionId }) => sessionId === session.id);
   const changes = justFinished
     ? record.changes.filter(({ createdAt }) => createdAt > (session.startedAt ?? createdAt))
     : [];
 
   const done = (
-    <TapGuard view="summary">
+    <TapGuard>
       <Button title="Done" onPress={() => router.dismissTo('/')} />
     </TapGuard>
   );
@@ -79,7 +73,11 @@ export function Summary({ record, session, justFinished }: Props) {
         detail={longDate(session.loggedOn ?? session.date)}
       >
         <View style={styles.figures}>
-          <Figure label="Volume" value={formatVolume(volumeKg, units)} unit={units} />
+          {volumeKg > 0 ? (
+            <Figure label="Volume" value={formatVolume(volumeKg, units)} unit={units} />
+          ) : (
+            <Figure label="Volume" value={String(totalReps(session, catalogue))} unit="reps" />
+          )}
           <Figure label="Sets" value={String(sets)} />
           <Figure
             label="Duration"
@@ -88,14 +86,7 @@ export function Summary({ record, session, justFinished }: Props) {
           />
         </View>
       </HeroCard>
-      {hurt.length > 0 && (
-        <Notice
-          tint="caution"
-          icon="medkit"
-          title={`You reported pain in your ${listOf(hurt)}`}
-          text={PAIN_ADVICE}
-        />
-      )}
+      <PainAdvice areas={hurt.map(({ area }) => area)} />
       {justFinished && <InjuryQuestion />}
       {exerciseRecords(session).map(({ exerciseId, behind }) => {
         const skipped = !behind.some(({ set }) => isLogged(set));
@@ -134,5 +125,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.md,
   },
-  unit: { lineHeight: 42 },
+  amount: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
 });

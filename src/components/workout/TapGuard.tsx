@@ -1,18 +1,22 @@
 import { useEffect, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 const DOUBLE_TAP_MS = 450;
 
 /**
- * Lets no touch through for a moment after `view` changes, so that the second half of a double tap
- * cannot press the button that has just taken the first one's place.
+ * Lets no touch through for a moment after it appears or `view` changes, so that the second half of
+ * a double tap cannot press the button that has just taken the first one's place.
  */
-export function TapGuard({ view, style, ...rest }: ViewProps & { view: string }) {
+export function TapGuard({ view = '', style, ...rest }: ViewProps & { view?: string }) {
   const [guard, setGuard] = useState({ view, open: false });
   if (guard.view !== view) setGuard({ view, open: false });
   useEffect(() => {
     const timeout = setTimeout(() => setGuard({ view, open: true }), DOUBLE_TAP_MS);
     return () => clearTimeout(timeout);
   }, [view]);
-  return <View pointerEvents={guard.open ? 'auto' : 'none'} style={style} {...rest} />;
+  return <View collapsable={false} style={[style, !guard.open && styles.closed]} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+  closed: { pointerEvents: 'none' },
+});

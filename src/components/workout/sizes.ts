@@ -31,7 +31,7 @@ export function useSizes() {
     loneReps: between(140, 210),
     clock: between(84, 124),
     ring: Math.min(width, between(190, 280)),
-    plate: between(38, 64),
+    plate: between(44, 84),
     next: between(28, 46),
     stepWidth: between(52, 56),
     stepHeight: between(68, 84),

@@ -4,6 +4,12 @@ import type { PlannedSet, Rule } from '@/domain/training/types';
 import type { SetRef } from './position';
 import { whileRunning, withSets } from './running';
 
+/** What is behind the user stays in front, in the order that it happened, for Undo to walk back. */
+const behindFirst = (items: PlannedSet[], toDo = items.filter(isToDo)) => [
+  ...items.filter((set) => !isToDo(set)),
+  ...toDo,
+];
+
 const skipWhere = (chosen: (set: PlannedSet, index: number) => boolean): Rule =>
   whileRunning((training, session, context) => {
     const skips = (set: PlannedSet, index: number) => isToDo(set) && chosen(set, index);
@@ -11,7 +17,7 @@ const skipWhere = (chosen: (set: PlannedSet, index: number) => boolean): Rule =>
     const items = session.items.map((set, at) =>
       skips(set, at) ? { ...set, skipped: true } : set,
     );
-    return withSets(training, session, items, context);
+    return withSets(training, session, behindFirst(items), context);
   });
 
 export const skipSet = (ref: SetRef): Rule =>
@@ -20,15 +26,14 @@ export const skipSet = (ref: SetRef): Rule =>
 export const skipExercise = (exerciseId: string): Rule =>
   skipWhere((set) => set.exerciseId === exerciseId);
 
-/** Brings the chosen sets to the front of those still to do. What is behind the user stays put. */
+/** Brings the chosen sets to the front of those still to do.  */
 const doFirst = (chosen: (set: PlannedSet) => boolean): Rule =>
   whileRunning((training, session) => {
     const toDo = session.items.filter(isToDo);
-    const items = [
-      ...session.items.filter((set) => !isToDo(set)),
+    const items = behindFirst(session.items, [
       ...toDo.filter(chosen),
       ...toDo.filter((set) => !chosen(set)),
-    ];
+    ]);
     const unchanged = items.every((set, index) => set === session.items[index]);
     return unchanged ? training : withSession(training, session.id, { items });
   });

@@ -38,29 +38,31 @@ export function startHold(seconds: number, perSide: boolean, nowMs: number): Tim
   return { startedAt: nowMs, stages: perSide ? [...side, ...side] : side };
 }
 
+const hasTwoSides = ({ stages }: Timer) => stages.length > 2;
+
 export const isHolding = (stageIndex: number): boolean => stageIndex % 2 === 1;
 
 /**
- * Stops a hold early. `seconds` is what was held, or null if nothing was. Stopping the first of two
- * sides goes on to the second, for the same time.
+ * Stops a hold early, with the seconds that were held. Stopping the first of two sides goes on to
+ * the second, for the same time. Stopping before anything was held cancels it.
  */
-export function stopHold(
-  timer: Timer,
-  nowMs: number,
-): { seconds: number | null; timer: Timer | null } {
+export function stopHold(timer: Timer, nowMs: number): { seconds: number; timer: Timer | null } {
   const { index, secondsLeft } = stageAt(timer, nowMs);
   const planned = timer.stages[1] ?? 0;
-  const seconds = isHolding(index) ? planned - secondsLeft : 0;
-  if (seconds === 0) return { seconds: index < 2 ? null : planned, timer: null };
-  if (index === timer.stages.length - 1) return { seconds, timer: null };
-  const shortened = startHold(seconds, true, nowMs - (GET_READY_SECONDS + seconds) * 1000);
-  return { seconds, timer: shortened };
+  const held = isHolding(index) ? planned - secondsLeft : 0;
+  const onFirstSide = index < 2;
+  if (held === 0 && onFirstSide) return { seconds: planned, timer: null };
+  if (onFirstSide && hasTwoSides(timer))
+    return {
+      seconds: held,
+      timer: startHold(held, true, nowMs - (GET_READY_SECONDS + held) * 1000),
+    };
+  return { seconds: held || planned, timer: { startedAt: nowMs, stages: [] } };
 }
 
-export function holdCaption({ stages }: Timer, stageIndex: number): string {
-  const captions =
-    stages.length > 2
-      ? ['Get ready', 'First side', 'Switch sides', 'Second side']
-      : ['Get ready', 'Hold'];
+export function holdCaption(timer: Timer, stageIndex: number): string {
+  const captions = hasTwoSides(timer)
+    ? ['Get ready', 'First side', 'Switch sides', 'Second side']
+    : ['Get ready', 'Hold'];
   return captions[stageIndex] ?? '';
 }

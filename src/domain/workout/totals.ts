@@ -10,13 +10,12 @@ export interface Totals {
   seconds: number;
 }
 
+const repsDone = ({ actualReps }: PlannedSet, { measure, perSide }: Exercise) =>
+  measure === 'seconds' ? 0 : (actualReps ?? 0) * (perSide ? 2 : 1);
+
 /** Load times reps, counting both dumbbells and both sides. A hold has no volume. */
-export function setVolumeKg({ actualLoad, actualReps }: PlannedSet, exercise: Exercise): number {
-  if (exercise.measure === 'seconds') return 0;
-  const weights = exercise.implement === 'dumbbellPair' ? 2 : 1;
-  const sides = exercise.perSide ? 2 : 1;
-  return (actualLoad ?? 0) * weights * (actualReps ?? 0) * sides;
-}
+export const setVolumeKg = (set: PlannedSet, exercise: Exercise): number =>
+  (set.actualLoad ?? 0) * (exercise.implement === 'dumbbellPair' ? 2 : 1) * repsDone(set, exercise);
 
 /** The time runs to the last logged set, so a workout left open does not count its idle hours. */
 export function sessionTotals(session: Session, catalogue: Catalogue): Totals {
@@ -31,3 +30,7 @@ export function sessionTotals(session: Session, catalogue: Catalogue): Totals {
     seconds: Math.round(Math.max(0, ...elapsed)),
   };
 }
+
+/** The measure of a workout without weights. Holds add nothing. */
+export const totalReps = ({ items }: Session, catalogue: Catalogue): number =>
+  sumOf(items, (set) => repsDone(set, catalogue.exercise(set.exerciseId)));

@@ -66,20 +66,19 @@ export const describeJump = (
 export const describeRamp = (ramp: readonly RampSet[], units: Units): string =>
   `Ramp up first: ${ramp.map(({ load }) => fromKg(load, units)).join(', ')} ${units}`;
 
-/** The plates for a load in kg, with a caption for the picture and a sentence in its place. */
+/** The plates for a load in kg, with the words beside the picture and a sentence in its place. */
 export function describePlates(load: number, { units, plates }: Kit) {
   const target = fromKg(load, units);
   const { perSide, loaded, remainder } = platesFor(target, units, plates[units]);
   const empty = perSide.length === 0;
-  const bare = target < loaded ? `Lighter than the ${loaded} ${units} bar` : 'Empty bar';
-  const shortBy = remainder > 0 ? [`+${remainder} not loadable`] : [];
+  const underBar = target < loaded ? `the bar is ${loaded} ${units}` : null;
+  const warning = remainder > 0 ? `+${remainder} not loadable` : underBar;
+  const loading = empty ? 'Empty bar' : `${listOf(perSide.map(String))} ${units} each side`;
   return {
     perSide,
-    exact: loaded === target,
-    caption: [empty ? bare : 'Each side', ...shortBy].join(' · '),
-    spoken: [empty ? bare : `${listOf(perSide.map(String))} ${units} each side`, ...shortBy].join(
-      ', ',
-    ),
+    caption: empty ? 'empty bar' : 'each side',
+    warning,
+    spoken: warning ? `${loading}, ${warning}` : loading,
   };
 }
 

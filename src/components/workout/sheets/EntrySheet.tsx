@@ -11,6 +11,8 @@ import { fromKg, loadUnit } from '@/domain/weight/units';
 import type { Entry } from '@/domain/workout/log';
 import { fonts, space, type GroundName } from '@/theme';
 
+import { GuardedButtons } from './GuardedButtons';
+
 /** Android opens no keyboard for a field that is focused while its sheet is still appearing. */
 const FOCUS_AFTER_MS = 120;
 
@@ -80,7 +82,11 @@ export function EntrySheet(props: Props) {
       ground={ground}
       title={title}
       onClose={props.onClose}
-      footer={<Button title={submit} onPress={save} />}
+      footer={
+        <GuardedButtons key={submit}>
+          <Button title={submit} onPress={save} />
+        </GuardedButtons>
+      }
     >
       <View style={styles.fields}>
         {fields.map((name) => (

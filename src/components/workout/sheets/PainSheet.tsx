@@ -23,10 +23,9 @@ import { reportPain, SEVERITY } from '@/domain/safety/pain';
 import type { ChangeLog } from '@/domain/training/types';
 import { finishWorkout } from '@/domain/workout/lifecycle';
 import { act, useTrainingStore } from '@/store/training';
-import { space } from '@/theme';
 
 import { Announce } from '../feedback';
-import { TapGuard } from '../TapGuard';
+import { GuardedButtons } from './GuardedButtons';
 
 interface Pain {
   exerciseId: string;
@@ -127,19 +126,14 @@ function Questions({ control, exerciseIds }: { control: Control<Pain>; exerciseI
   );
 }
 
-function Advice({ pain, changes }: { pain: Pain; changes: ChangeLog[] }) {
+function Advice({ pain }: { pain: Pain }) {
   const ended = `${catalogue.exercise(pain.exerciseId).name} is over for today, and your report is saved.`;
-  const others = changes.filter(({ exerciseIds }) => !exerciseIds.includes(pain.exerciseId));
+
   return (
     <>
       <Announce text={PAIN_ADVICE} />
       <Notice tint="caution" icon="medkit" title={PAIN_ADVICE} text={ended} />
       <InjuryQuestion />
-      {others.length > 0 && (
-        <Card title="Also changed">
-          <ChangeList changes={others} />
-        </Card>
-      )}
     </>
   );
 }
@@ -176,9 +170,9 @@ export function PainSheet({ exerciseIds, onClose }: Props) {
   const save = handleSubmit((pain) => setSaved({ pain, changes: act(reportPain(pain)) }));
 
   const footer = saved ? (
-    <TapGuard view="advice" style={{ gap: space.sm }}>
+    <GuardedButtons>
       <WaysOn pain={saved.pain} onClose={onClose} />
-    </TapGuard>
+    </GuardedButtons>
   ) : (
     <>
       <FieldError message={(errors.area ?? errors.severity)?.message} />
@@ -195,8 +189,17 @@ export function PainSheet({ exerciseIds, onClose }: Props) {
       footer={footer}
     >
       <WithEmergencySigns area={area}>
-        {saved ? <Advice {...saved} /> : <Questions control={control} exerciseIds={exerciseIds} />}
+        {saved ? (
+          <Advice pain={saved.pain} />
+        ) : (
+          <Questions control={control} exerciseIds={exerciseIds} />
+        )}
       </WithEmergencySigns>
+      {saved && saved.changes.length > 0 && (
+        <Card title="What changed, and why">
+          <ChangeList changes={saved.changes} />
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { ConfirmSheet } from '@/components/ui';
+import { Button, Sheet, Txt } from '@/components/ui';
 import type { SwapOption } from '@/domain/plan/swap';
 import type { Session } from '@/domain/training/types';
 import type { Entry } from '@/domain/workout/log';
@@ -10,6 +10,7 @@ import type { CurrentSet } from '../use-current-set';
 import { CorrectSheet } from './CorrectSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { EntrySheet } from './EntrySheet';
+import { GuardedButtons } from './GuardedButtons';
 import { LeaveSheet } from './LeaveSheet';
 import { OverviewSheet } from './OverviewSheet';
 import { SkipSheet } from './SkipSheet';
@@ -69,16 +70,20 @@ export function SetSheets({ sheet, session, current, onLog, onClose }: Props) {
       );
     case 'bigJump':
       return (
-        <ConfirmSheet
+        <Sheet
           visible
           ground="navy"
           title="Is that right?"
-          message={describeJump(sheet.load, sheet.usual, exercise, units)}
-          confirm="Yes, log it"
-          cancel="No, change it"
-          onConfirm={() => log(entry)}
           onClose={onClose}
-        />
+          footer={
+            <GuardedButtons>
+              <Button title="Yes, log it" onPress={() => log(entry)} />
+              <Button title="No, change it" kind="secondary" onPress={onClose} />
+            </GuardedButtons>
+          }
+        >
+          <Txt>{describeJump(sheet.load, sheet.usual, exercise, units)}</Txt>
+        </Sheet>
       );
     case 'correct':
       return <CorrectSheet sessionId={session.id} position={sheet.position} onClose={onClose} />;

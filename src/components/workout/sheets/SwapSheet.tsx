@@ -9,6 +9,7 @@ import { swapExercise, type SwapOption } from '@/domain/plan/swap';
 import { act } from '@/store/training';
 
 import { CueCard } from '../CueCard';
+import { GuardedButtons } from './GuardedButtons';
 
 interface Props {
   exercise: Exercise;
@@ -32,7 +33,7 @@ export function SwapSheet({ exercise, options, onClose }: Props) {
   };
 
   const footer = chosen && (
-    <>
+    <GuardedButtons>
       <Button title="Just today" onPress={() => swap(chosen.exercise, 'today')} />
       {chosen.fitsBlock && (
         <Button
@@ -42,14 +43,14 @@ export function SwapSheet({ exercise, options, onClose }: Props) {
         />
       )}
       <Button title="Pick another" kind="quiet" onPress={() => setChosen(null)} />
-    </>
+    </GuardedButtons>
   );
 
   return (
     <Sheet
       visible
       ground="navy"
-      title={chosen ? chosen.exercise.name : `Swap ${exercise.name}`}
+      title={chosen ? chosen.exercise.name : 'Swap'}
       onClose={onClose}
       footer={footer}
     >
@@ -57,9 +58,7 @@ export function SwapSheet({ exercise, options, onClose }: Props) {
         <>
           <CueCard exercise={chosen.exercise} />
           {!chosen.fitsBlock && (
-            <Txt tone="muted">
-              It fits today only: later sessions have no room for it, or have it already.
-            </Txt>
+            <Txt tone="muted">It does not fit the later sessions, so this is for today only.</Txt>
           )}
         </>
       ) : options.length === 0 ? (
@@ -71,7 +70,9 @@ export function SwapSheet({ exercise, options, onClose }: Props) {
         />
       ) : (
         <>
-          <Txt tone="muted">These also work your {muscles}. The closest match is first.</Txt>
+          <Txt tone="muted">
+            In place of {exercise.name}, for your {muscles}. The closest match is first.
+          </Txt>
           <RowGroup>
             {options.map((option) => (
               <Row

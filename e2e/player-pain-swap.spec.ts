@@ -1,0 +1,138 @@
+import { catalogue } from '@/data/seed';
+import { sessionsOf } from '@/domain/training/sessions';
+import { startWorkout } from '@/domain/workout/lifecycle';
+import { injury, trainingWith } from '@/tests/support/training';
+import { logNext, secondsIn, setsIn, setsOf, workoutOf } from '@/tests/support/workout';
+
+import { button } from './support/onboard';
+import { skipWarmUp } from './support/play';
+import { heading, openPlayer } from './support/player';
+import { storedTraining } from './support/seed';
+import { seedSubscriber } from './support/subscribe';
+import { expect, expectAccessible, test } from './support/test';
+
+async function reportPain(page, area, severity) {
+  await button(page, 'Pain').click();
+  await page.getByRole('radio', { name: area, exact: true }).click();
+  await page.getByRole('radio', { name: `${severity} of 5` }).click();
+  await button(page, 'Report pain and stop').click();
+}
+
+const sheet = (page) => page.getByRole('dialog');
+const waysOn = (page) => button(page, /^(End workout|Go on to other exercises)$/);
+
+test('acceptance 7: pain at severity 4 shows the advice, ends the exercise and is saved', async ({
+  page,
+}) => {
+  await openPlayer(page, logNext(workoutOf()));
+  await reportPain(page, 'Knee', 4);
+  await expect(
+    sheet(page)
+      .getByText(/rest the area\. See a professional/)
+      .last(),
+  ).toBeVisible();
+  await expect(sheet(page).getByText(/seek emergency care/)).toBeVisible();
+  await expect(waysOn(page)).toHaveText(['End workout', 'Go on to other exercises']);
+  await expectAccessible(page);
+
+  const training = await storedTraining(page);
+  expect(training.painReports).toMatchObject([
+    { exerciseId: 'back-squat', area: 'knee', severity: 4 },
+  ]);
+  expect(setsIn(training).map((set) => set.exerciseId)).toEqual([
+    'back-squat',
+    ...Array(3).fill('dumbbell-bench-press'),
+  ]);
+
+  await button(page, /^Work around it/).click();
+  await button(page, 'Go on to other exercises').click();
+  await expect(button(page, /^Dumbbell bench press\./)).toBeVisible();
+  await expect(button(page, 'Undo')).toBeDisabled();
+  expect((await storedTraining(page)).profile.injuries).toMatchObject([
+    { area: 'knee', confirmed: true },
+  ]);
+});
+
+test('the Pain Sheet asks for both answers, and mild pain offers no rule', async ({ page }) => {
+  await openPlayer(page);
+  await button(page, 'Pain').click();
+  await button(page, 'Report pain and stop').click();
+  await expect(page.getByRole('alert')).toContainText('Pick where it hurts');
+  await page.getByRole('radio', { name: 'Knee' }).click();
+  await expect(page.getByRole('alert')).toContainText('Pick how strong');
+  await expectAccessible(page);
+  expect((await storedTraining(page)).painReports).toEqual([]);
+  await page.getByRole('radio', { name: '2 of 5' }).click();
+  await button(page, 'Report pain and stop').click();
+  await expect(waysOn(page)).toHaveText(['Go on to other exercises', 'End workout']);
+  await expect(button(page, /^Work around it/)).toHaveCount(0);
+});
+
+test('pain in the rest after an exercise is about that exercise', async ({ page }) => {
+  await openPlayer(page, logNext(logNext(logNext(workoutOf()))));
+  await reportPain(page, 'Knee', 1);
+  await expect(sheet(page)).toContainText('Back squat is over for today');
+});
+
+test('chest pain leads with the emergency signs, even when it ends the workout', async ({
+  page,
+}) => {
+  await openPlayer(page, logNext(workoutOf(setsOf('bench-press', 60))));
+  await reportPain(page, 'Chest', 3);
+  await expect(heading(page, 'Stop and rest')).toBeVisible();
+  expect(await sheet(page).innerText()).toMatch(/seek emergency care now.*See a professional/s);
+  expect((await storedTraining(page)).workout).toBeNull();
+  await button(page, 'Finish for today').click();
+  await expect(heading(page, 'Summary')).toBeVisible();
+  await expect(page.getByText('Work around your chest?')).toBeVisible();
+});
+
+test('acceptance 10: Swap opens the Upgrade sheet for a free user, and nothing changes', async ({
+  page,
+}) => {
+  await openPlayer(page);
+  const before = await storedTraining(page);
+  await button(page, 'Swap').click();
+  await expect(page.getByRole('dialog', { name: 'Upgrade' })).toBeVisible();
+  await button(page, 'Not now').click();
+  await expect(button(page, /^Back squat\./)).toBeVisible();
+  expect(await storedTraining(page)).toEqual(before);
+});
+
+for (const [choice, staysLater] of [
+  ['Just today', true],
+  ['For the rest of the block', false],
+] as const)
+  test(`a subscriber swaps: ${choice}`, async ({ page }) => {
+    await seedSubscriber(page);
+    await openPlayer(page, startWorkout(trainingWith(), secondsIn(0)));
+    await skipWarmUp(page);
+    await button(page, 'Swap').click();
+    await expectAccessible(page);
+    await button(page, /^Leg press,/).click();
+    await button(page, choice).click();
+    await expect(button(page, /^Leg press\./)).toBeVisible();
+    await expect(button(page, 'Weight, not set')).toBeVisible();
+
+    const { block, changes } = await storedTraining(page);
+    expect(changes.at(-1)).toMatchObject({ kind: 'swap' });
+    const later = sessionsOf(block).flatMap(({ items }) => items);
+    expect(later.some((set) => set.exerciseId === 'back-squat')).toBe(staysLater);
+  });
+
+test('with no fitting alternative the exercise stays', async ({ page }) => {
+  await seedSubscriber(page);
+  const blockedExerciseIds = catalogue.exercises
+    .filter(
+      ({ id, muscles }) => id !== 'push-up' && muscles.some(({ muscle }) => muscle === 'chest'),
+    )
+    .map(({ id }) => id);
+  await openPlayer(
+    page,
+    workoutOf(setsOf('push-up'), { injuries: [injury('other', { blockedExerciseIds })] }),
+  );
+  await button(page, 'Swap').click();
+  await expect(heading(page, 'No fitting alternative')).toBeVisible();
+  await button(page, 'Keep it').click();
+  await expect(button(page, /^Push-up\./)).toBeVisible();
+});
