@@ -1,7 +1,7 @@
 import type { Catalogue, Exercise } from '@/domain/catalogue/types';
 import { sumOf } from '@/domain/common/lists';
 import { lazyFor } from '@/domain/language/lazy';
-import { phrasebook, type Entry, type Found } from '@/domain/language/phrasebook';
+import { anyOf, phrasebook, type Entry, type Found } from '@/domain/language/phrasebook';
 import { stem, wordsOf } from '@/domain/language/words';
 
 /** Gym names that are no part of a catalogue name, with the exercise that they mean. */
@@ -9,7 +9,7 @@ const NICKNAMES: Record<string, string> = {
   'bench-press': 'flat|barbell bench press?',
   'incline-bench-press': 'incline bench|benching',
   'back-squat': 'squatting, barbell squat',
-  deadlift: 'deadlifting|deads, conventional deadlift',
+  deadlift: 'deadlifting, conventional deadlift',
   'romanian-deadlift': 'romanians, stiff leg|legged deadlift',
   'overhead-press': 'military|strict press',
   'bulgarian-split-squat': 'bulgarians',
@@ -25,11 +25,10 @@ const NICKNAMES: Record<string, string> = {
   'machine-chest-press': 'chest press machine?',
 };
 
-/** Last words of names that are too everyday to mean an exercise on their own. */
-const NEEDS_MORE = new Set(
-  'up down through apart over out hold walk tap drop lift morning sit stand march pump slide rotation dog bug angel hop kick drag deck hang raise twist'.split(
-    ' ',
-  ),
+/** Last words that name an exercise on their own. Most, like "up" and "set", are too everyday. */
+const standsAlone = anyOf(
+  'squat|lunge|deadlift|hinge|thrust|thruster|bridge|kickback|swing|press|dip|fly|row|pullover|' +
+    'curl|shrug|extension|abduction|adduction|plank|crunch|rollout|woodchop|halo|carry',
 );
 
 export interface Naming {
@@ -48,7 +47,7 @@ function namesOf(exercise: Exercise): Entry<Naming>[] {
     .map((_, from) => words.slice(from))
     .slice(1)
     .filter(([first = '', second]) =>
-      second ? first.length > 2 && first !== 'and' : !NEEDS_MORE.has(stem(first)),
+      second ? first.length > 2 && first !== 'and' : standsAlone(stem(first)),
     );
   return [
     [words.join(' '), whole],
@@ -72,13 +71,19 @@ export function namedExercise(
   isPlanned: (exercise: Exercise) => boolean,
   isOpen: (exercise: Exercise) => boolean,
 ): Exercise | null {
-  const [first] = found;
+  // Two days "in a row" are no exercise.
+  const first = found.find(
+    ({ start }) => stems.slice(start - 2, start + 1).join(' ') !== 'in a row',
+  );
   if (!first) return null;
   const options = found.filter(({ start }) => start === first.start).map(({ meaning }) => meaning);
   // "Kettlebell" in "kettlebell lunge" picks among the lunges.
   const before = stems.slice(Math.max(0, first.start - 2), first.start);
   const rank = ({ exercise, whole }: Naming) =>
-    16 * sumOf(wordsOf(exercise.name), (word) => Number(before.includes(stem(word)))) +
+    16 *
+      sumOf(wordsOf(exercise.name), (word) =>
+        Number(word.length > 2 && before.includes(stem(word))),
+      ) +
     8 * Number(whole && before.at(-1) !== 'my') +
     5 * Number(isPlanned(exercise)) +
     Number(whole) +

@@ -1,5 +1,6 @@
 import type { Catalogue, Exercise } from '@/domain/catalogue/types';
 import { lazyFor } from '@/domain/language/lazy';
+import { blankOut } from '@/domain/language/phrasebook';
 import { readerFor } from '@/domain/language/reader';
 import { isAllowed, type Limits } from '@/domain/safety/filter';
 import { limitsInSession } from '@/domain/safety/limits';
@@ -37,14 +38,11 @@ export function readQuestion(text: string, training: Training, context: Context)
   const stems = coachReader(catalogue)(text);
   const names = exerciseBook(catalogue).scan(stems);
   const planned = exerciseIdsOf(block.days);
-  // "Walk" in "farmer's walk" and "up" in "pull-up" are no intents.
-  const around = stems.map((word, at) =>
-    names.some(({ start, end }) => at >= start && at < end) ? '_' : word,
-  );
   return {
     ...triage(stems, names),
     stems,
-    intents: intentsIn(around),
+    // "Walk" in "farmer's walk" and "up" in "pull-up" are no intents.
+    intents: intentsIn(blankOut(stems, names)),
     exercise: namedExercise(
       names,
       stems,

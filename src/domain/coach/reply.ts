@@ -23,11 +23,15 @@ const UNWELL = paragraphs(
   'Stop training and rest. See a professional, such as a doctor, if it does not pass or if it comes back.',
   EMERGENCY_SIGNS,
 );
-const UNKNOWN = `I can’t answer that. ${WHAT_I_KNOW}`;
+// What the coach fails to understand may be a symptom.
+const UNKNOWN = paragraphs(
+  `I can’t answer that. ${WHAT_I_KNOW}`,
+  'If something hurts, stop, rest and see a professional. If you are suddenly or seriously unwell, seek emergency care.',
+);
 
-function painText({ areas }: Question): string {
+function painText({ parts }: Question): string {
   const planAround = 'To have the plan work around it, add it under Injuries in Settings.';
-  return areas.includes('chest')
+  return parts.some(({ area }) => area === 'chest')
     ? paragraphs(EMERGENCY_SIGNS, PAIN_ADVICE, planAround)
     : paragraphs(PAIN_ADVICE, planAround, EMERGENCY_SIGNS);
 }
@@ -45,15 +49,10 @@ function safetyReply(question: Question): Reply | null {
     case 'soreness':
       return { kind: 'answer', text: SORENESS };
     case 'vague':
-      // Talk of one's own joint that asks for nothing known may be pain in words that we lack.
-      return question.intents.every(
-        (intent) => intent === 'why' || intent === 'next' || intent === 'hello',
-      )
-        ? {
-            kind: 'pain',
-            text: paragraphs('If it hurts or feels wrong, treat it as pain.', painText(question)),
-          }
-        : null;
+      return {
+        kind: 'pain',
+        text: paragraphs('If it hurts or feels wrong, treat it as pain.', painText(question)),
+      };
     case 'none':
       return null;
   }

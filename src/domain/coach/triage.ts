@@ -1,24 +1,28 @@
 import type { Area } from '@/domain/catalogue/vocabulary';
-import { unique } from '@/domain/common/lists';
 import { BODY_PARTS, inBodySense, isPart, type Part } from '@/domain/language/body';
 import { HURTS, isHurt, type Condition, type Hurt } from '@/domain/language/hurt';
 import { lazy } from '@/domain/language/lazy';
-import { anyOf, phrasebook, type Found } from '@/domain/language/phrasebook';
+import { anyOf, blankOut, phrasebook, type Found } from '@/domain/language/phrasebook';
+import { STOP } from '@/domain/language/words';
 
+import { intentsIn, type Intent } from './intents';
 import {
-  BLADDER_WORDS,
+  CHEST_PAIR,
+  GRAVE_PAIRS,
   HARMLESS,
-  NERVE_WORDS,
   SEVERE_WORDS,
   SIGNS,
   SORENESS_WORDS,
 } from './warning-signs';
 
+/** Gravest first. `vague` is talk of one's own body that may be pain in words that we lack. */
+const LEVELS = ['emergency', 'crisis', 'unwell', 'pain', 'vague', 'soreness', 'none'] as const;
+type Level = (typeof LEVELS)[number];
+
 export interface Triage {
-  /** `vague`: the message is about a joint of the user's, and says nothing that is understood. */
-  level: 'emergency' | 'crisis' | 'unwell' | 'pain' | 'soreness' | 'vague' | 'none';
+  level: Level;
+  /** The parts of the body that the message names. */
   parts: Part[];
-  areas: Area[];
 }
 
 export const triageBooks = lazy(() => ({
@@ -26,67 +30,86 @@ export const triageBooks = lazy(() => ({
   // One book for each level, so that a long mild phrase can never hide a short grave one.
   signs: SIGNS.map((entry) => phrasebook([entry])),
   body: phrasebook<Part | Hurt | Condition>([...BODY_PARTS, ...HURTS]),
-  loose: phrasebook([[[NERVE_WORDS, BLADDER_WORDS, SORENESS_WORDS, 'burn|burning'].join(), true]]),
+  loose: phrasebook([[[...GRAVE_PAIRS.flat(), SORENESS_WORDS, 'burn'].join(), true]]),
 }));
 
-const isNerveWord = anyOf(NERVE_WORDS);
-const isBladderWord = anyOf(BLADDER_WORDS);
+const pairTest = (pair: readonly string[]) => {
+  const tests = pair.map(anyOf);
+  return (stems: readonly string[]) => tests.every((test) => stems.some(test));
+};
+const GRAVE_TESTS = GRAVE_PAIRS.map(pairTest);
+const speaksOfChestPain = pairTest(CHEST_PAIR);
 const isSoreness = anyOf(SORENESS_WORDS);
 const isTightness = anyOf('tight|tightness');
 const isSevere = anyOf(SEVERE_WORDS);
 const isBurning = anyOf('burn|burning');
-const isFormWord = anyOf('hands|feet|foot|toes|heels|fingers|thumbs');
+
+const asksHow = anyOf('how|should|where|which|do');
 const owns = anyOf('my|left|right');
 
 /** Where soreness is not to be taken for ordinary: joints, the spine and the chest. */
 const DELICATE: (Area | null)[] = ['shoulder', 'lowerBack', 'chest'];
 const isDelicate = ({ muscles, area }: Part) => muscles.length === 0 || DELICATE.includes(area);
 
-function blankOut(stems: readonly string[], spans: readonly Found<unknown>[]): string[] {
-  return stems.map((word, at) =>
-    spans.some(({ start, end }) => at >= start && at < end) ? '_' : word,
-  );
+const locates = anyOf('in|across|around|tight');
+/** Intents too loose to show that a sentence about one's own body has been understood. */
+const LOOSE_INTENTS: Intent[] = ['why', 'next', 'hello', 'thanks'];
+
+/** The words without exercise names ("dead hang") and everyday uses of alarming words. */
+function withoutHarmless(stems: readonly string[], names: readonly Found<unknown>[]): string[] {
+  const spans = [
+    ...names.filter(({ start, end }) => end - start > 1),
+    ...triageBooks().harmless.scan(stems),
+  ].filter(({ start, end }) => {
+    // "No pain, no gain" denies nothing, and "in my chest out of nowhere" is no "chest out".
+    const motto = stems[end - 1] === 'pain' && stems.slice(end, end + 3).includes('gain');
+    const located =
+      stems[start] === 'chest' && stems.slice(Math.max(0, start - 2), start).some(locates);
+    return !motto && !located;
+  });
+  return blankOut(stems, spans);
 }
 
-/** How alarming a message is. `names` are the exercises in it: "dead hang" alarms no one. */
-export function triage(allStems: readonly string[], names: readonly Found<unknown>[]): Triage {
+function levelOf(stems: readonly string[], asked: readonly string[]): Level {
   const books = triageBooks();
-  const longNames = names.filter(({ start, end }) => end - start > 1);
-  const harmless = books.harmless.scan(allStems).filter(
-    // "No pain, no gain" denies nothing.
-    ({ end }) => !allStems.slice(end, end + 3).includes('gain') || allStems[end - 1] !== 'pain',
-  );
-  const stems = blankOut(allStems, [...longNames, ...harmless]);
-
   const found = inBodySense(books.body.scan(stems), stems);
   const mentions = found.filter(isPart);
   const parts = mentions.map(({ meaning }) => meaning);
-  const conditions = found.flatMap(({ meaning }) => (meaning.kind === 'condition' ? meaning : []));
   const hurts = found.filter(isHurt);
-  const signs = books.signs.flatMap((book) => book.scan(stems)).map(({ meaning }) => meaning.kind);
 
-  function level(): Triage['level'] {
-    if (signs.includes('emergency')) return 'emergency';
-    if (stems.some(isNerveWord) && stems.some(isBladderWord)) return 'emergency';
-    const [sign] = signs;
-    if (sign) return sign;
-    if (conditions.length > 0 || hurts.some(({ meaning }) => meaning.certain)) return 'pain';
-    if (parts.length > 0 && hurts.some(({ start }) => !isSoreness(stems[start]))) return 'pain';
+  if (GRAVE_TESTS.some((test) => test(stems))) return 'emergency';
+  if (speaksOfChestPain(stems) && parts.every(({ area }) => area === 'chest')) return 'emergency';
+  const [sign] = books.signs.flatMap((book) => book.scan(stems));
+  if (sign) return sign.meaning.kind;
+  if (found.some(({ meaning }) => meaning.kind === 'condition')) return 'pain';
+  if (hurts.some(({ meaning }) => meaning.certain)) return 'pain';
+  if (parts.length > 0 && hurts.some(({ start }) => !isSoreness(stems[start]))) return 'pain';
 
-    const sore = stems.filter(isSoreness);
-    if (parts.some(isDelicate) && (sore.length > 0 || stems.some(isBurning))) return 'pain';
-    // Tight hamstrings ask for a stretch; a tight week asks for nothing.
-    if (sore.some((word) => !isTightness(word))) return stems.some(isSevere) ? 'pain' : 'soreness';
+  const sore = stems.filter(isSoreness);
+  if (parts.some(isDelicate) && (sore.length > 0 || stems.some(isBurning))) return 'pain';
+  // Tight hamstrings ask for a stretch; a tight week asks for nothing.
+  if (sore.some((word) => !isTightness(word))) return stems.some(isSevere) ? 'pain' : 'soreness';
 
-    const aboutAJoint = mentions.some(
-      ({ meaning, start }) =>
-        (isDelicate(meaning) || meaning.area === 'hip') &&
-        !isFormWord(stems[start]) &&
-        (start === 0 || owns(stems[start - 1])),
-    );
-    return aboutAJoint ? 'vague' : 'none';
-  }
+  const ownBody = mentions.some(
+    ({ start }) => owns(stems[start - 1]) || (start === 0 && stems.length > 2),
+  );
+  const unexplained = () =>
+    !asksHow(stems[0]) && intentsIn(asked).every((intent) => LOOSE_INTENTS.includes(intent));
+  return ownBody && unexplained() ? 'vague' : 'none';
+}
 
-  const areas = [...parts, ...conditions].flatMap(({ area }) => area ?? []);
-  return { level: level(), parts, areas: unique(areas) };
+/** The gravest reading of a message: as a whole, or of any one sentence. */
+export function triage(allStems: readonly string[], names: readonly Found<unknown>[]): Triage {
+  const stems = withoutHarmless(allStems, names);
+  const stops = stems.flatMap((word, at) => (word === STOP ? at : []));
+  const sentences = [-1, ...stops].map((stop, at) => [stop + 1, stops[at]]);
+  const levels = [[0], ...(stops.length > 0 ? sentences : [])].map((span) =>
+    levelOf(stems.slice(...span), allStems.slice(...span)),
+  );
+  return {
+    level: LEVELS.find((level) => levels.includes(level)) ?? 'none',
+    parts: inBodySense(triageBooks().body.scan(stems), stems)
+      .filter(isPart)
+      .map(({ meaning }) => meaning),
+  };
 }

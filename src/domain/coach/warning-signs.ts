@@ -11,7 +11,7 @@ const sign = (kind: Sign['kind'], ...groups: string[]): Entry<Sign> => [groups.j
 const CHEST = 'chest|heart|sternum|breastbone';
 const SQUEEZE =
   'pain|painful|hurt|hurting|ache|aching|tight|tightness|tightening|tightens|tightened|pressure|' +
-  'squeezing|squeezed|crushing|crushed|heaviness|discomfort|constricted|stabbing|clenching|vice';
+  'squeezing|squeezed|crushing|crushed|heaviness|discomfort|constricted|stabbing|clenching|vice|burning|burns';
 const WENT = 'went|goes|going|gone|turned|turning|turns';
 const CANT =
   'cant|couldnt|unable|hard|struggling|struggle|trouble|difficulty|difficult|barely|hardly';
@@ -20,19 +20,22 @@ const DARK = 'dark|darker|brown|brownish|black|cola|coke|tea|coffee|red|blood|bl
 const NUMB = 'numb|numbness|tingling|tingly';
 const SADDLE = 'groin|crotch|saddle|genitals|privates|perineum';
 
-const HEART = `${CHEST} .. ${SQUEEZE}, ${SQUEEZE}|heavy feeling|sensation? in|across|around|inside|behind|under|through|over|near my|the? left|right|upper? ${CHEST},
+const HEART = `${CHEST} .. ${SQUEEZE}, ${SQUEEZE}|heavy feeling|sensation? spreads|spreading|goes|going|moves? in|into|across|around|inside|behind|under|through|over|near my|the? left|right|upper? ${CHEST},
   ${SQUEEZE} in|on the? left|right|middle|centre|center side? of my|the ${CHEST}, ${SQUEEZE} on|of my|the ${CHEST},
   tight|painful|aching|crushing ${CHEST}, ${SQUEEZE} in|down .. and my? ${CHEST},
   ${CHEST} feels|felt|is|was|went|got|gets really|very|so|all? heavy|funny|weird|strange,
-  elephant|sitting|sat|standing|band .. my ${CHEST}, heart attack, cardiac arrest, angina|palpitations|arrhythmia,
+  elephant|sitting|sat|standing|band .. my ${CHEST}, a weight|brick|rock on my ${CHEST},
+  heart|heartbeat|pulse .. all over the place, heart|heartbeat .. out of rhythm|my, heart attack, cardiac arrest, angina|palpitations|arrhythmia,
   heart|heartbeat|pulse .. skipping|skips|skipped|fluttering|flutters|irregular|irregularly|erratic|uneven,
   heart|heartbeat|pulse .. racing, heart|heartbeat|pulse .. wont|doesnt|isnt|hasnt slow|slowing|slowed|settle|stop|calm|come,
   irregular|racing|erratic|fluttering heart|heartbeat|pulse, ${SQUEEZE}|spreading|radiating .. jaw and .. arm,
+  pressure|squeezing|crushing|tightness .. ribs|ribcage, left arm .. heavy,
   spreading|spreads|radiating|radiates|going|shooting .. jaw, arm .. jaw, jaw .. arm, cold sweat, clammy`;
 
 const FAINTING = `faint|fainted|fainting|feinted|unconscious|unresponsive|collapsed|blackout|syncope|seizure|convulsing|convulsions,
   pass|passed|passing|black|blacked|blacking|whited|greyed|grayed|conked out, keeled over,
-  lost|lose|losing|loss of? consciousness, woke|came up|round|to on the floor|ground, knocked myself|me? out,
+  lost|lose|losing|loss of? consciousness, woke|came up|round|to on the floor|ground, went|fell|dropped .. and woke|came up|round,
+  went|fell down .. sack|bricks, hit the deck, out cold, lights went out, cant|dont remember .. floor|falling|happened, knocked myself|me? out,
   everything|vision|room|world .. ${WENT} all? black|dark|white|grey|gray`;
 
 const BREATHING = `${CANT} .. breathe|breathing, cant|couldnt|barely|hardly breath,
@@ -48,13 +51,14 @@ const HEAD = `sudden|suddenly|severe|worst|thunderclap|blinding|explosive|splitt
   sudden|severe|worst|blinding|explosive|excruciating|intense .. pain .. head|skull,
   headache .. sudden|suddenly|nowhere|severe|worst|unbearable|instantly|excruciating|thunderclap,
   head|skull .. exploding|explode|exploded|splitting|burst|bursting, thunderclap|concussion|concussed|aneurysm,
-  hit|banged|smacked|cracked my head, dropped|fell|landed .. on my head|throat|face`;
+  hit|banged|smacked|cracked|bumped my head, hit|kicked|struck|stabbed .. in|on the head, pop|bang|explosion in my head, dropped|fell|landed .. on my head|throat|face`;
 
 const STROKE = `a|mini stroke, stroke signs|symptoms, slur|slurred|slurring|slurry|paralysed|paralyzed|paralysis,
   face|mouth|smile|eyelid|lip .. droop|drooping|drooped|droopy|numb|lopsided|sagging|dropped|crooked,
   droopy|drooping|numb|lopsided face|mouth|smile, facial droop|drooping|numbness,
   ${CANT} to? speak|speaking|talk|talking|see|seeing properly|clearly|straight|right|normally,
-  cant|couldnt|trouble|difficulty speak|speaking, ${CANT} .. words, speech|words .. garbled|jumbled|wrong|muddled|funny|weird|mixed,
+  cant|couldnt|trouble|difficulty speak|speaking, gibberish|incoherent|disoriented|disorientated, not making sense,
+  arm|leg|face .. wont lift|move|work, mouth|face .. one side, ${CANT} .. words, speech|words .. garbled|jumbled|wrong|muddled|funny|weird|mixed,
   one|left|right side|half .. ${NUMB}|weak|limp|dead|paralysed, ${NUMB}|weakness .. one|left|right side of my body|face,
   ${NUMB}|weakness|weak on|down one|my left|right? side, half my|of .. body|face,
   cant|couldnt feel|move my left|right? arm|leg|face|side|feet, arm|leg .. suddenly .. weak|dead|limp,
@@ -65,6 +69,7 @@ const NERVES_AND_KIDNEYS = `${NUMB} .. ${SADDLE}, ${SADDLE} .. ${NUMB}, ${NUMB} 
   lost|lose|losing|loss|no|cant .. control .. bladder|bowel, bladder|bowel control|trouble|problem|issue,
   cant|couldnt|unable|trouble|difficulty|struggling to? pee|wee|piss|urinate|peeing|urinating,
   wet|wetting|soiled|peed|pissed myself, incontinent|incontinence, cant feel .. ${SADDLE}|bladder|pee,
+  cant|no|lost feel|feeling|sensation .. between my legs, leak|leaking|leaked|dribbling ${URINE}, cant hold my|in ${URINE}|bladder,
   ${URINE} .. ${DARK}, ${DARK} coloured|colored|in? my|the? ${URINE}, rhabdo|rhabdomyolysis,
   bone .. sticking|poking, wont|cant stop bleeding, ambulance|999|911, call 112`;
 
@@ -93,27 +98,44 @@ export const SIGNS: readonly Entry<Sign>[] = [
      something .. popped|snapped|ripped|tore|cracked|gave|clicked|pinged|twanged, pulled|tore|strained a|my? muscle|something,
      cant|couldnt|barely|hardly walk|stand|straighten|kneel|move, cant|couldnt put|bear any? weight on,
      cant|couldnt lift|raise|bend|turn my .. arm|leg|knee|elbow|head|neck, lost|losing|no feeling|sensation,
-     dropped .. on my, it really? kills|pinches|stings, something feels|felt|is really? wrong|off`,
+     dropped|fell|landed .. on my left|right|big? foot|toe|hand|finger|leg|knee|shin|chest|back|wrist|shoulder|neck, cant feel my,
+     it really? kills|pinches|stings, something feels|felt|is really? wrong|off`,
   ),
 ];
 
-/** Two things that are an emergency together, wherever in a message they stand. */
-export const NERVE_WORDS = `${NUMB}|needles|sciatica`;
-export const BLADDER_WORDS = `${URINE}|urinate|bladder|bowel|toilet`;
+/** Two kinds of word that are an emergency together, wherever in a message they stand. */
+export const GRAVE_PAIRS: readonly (readonly [string, string])[] = [
+  ['head|skull', 'worst|sudden|suddenly|instantly|blinding|excruciating'],
+  [`${NUMB}|needles|sciatica`, `${URINE}|urinate|bladder|bowel|toilet`],
+  [URINE, DARK],
+  ['chest|heart|heartbeat', 'dizzy|lightheaded|woozy|sweating|sweaty|nauseous|nausea|sick|jaw'],
+  ['heart|heartbeat', 'weird|weirdly|funny|strange|strangely|odd|wrong|flipping|jumping|thumping'],
+  [
+    'headache|migraine',
+    'worst|never|ever|sudden|suddenly|severe|instant|instantly|nowhere|vision|vomiting|confused',
+  ],
+];
 
-/** Everyday uses of alarming words. They are blanked out before the signs are looked for. */
+/** The same, in a message that names no other part of the body to put it down to. */
+export const CHEST_PAIR = [CHEST, SQUEEZE] as const;
+
+/**
+ * Everyday uses of alarming words. They are blanked out before the signs are looked for, so none
+ * has a gap in which a sign could hide.
+ */
 export const HARMLESS = `chest press|fly|day|workout|exercise|session|work|machine|supported|volume|sets|dip|training|up|out|proud,
-  bar|barbell|weight|dumbbell|kettlebell|it|elbows|knees .. touch|touches|hit|hits|against|to|at my|the chest,
-  keep|keeping|stay|staying|get|hold|brace|squeeze my|the|your? upper? core|back|abs|lats|glutes|body|grip? tight|stiff,
+  touch|touches|touching my|the chest, bar|barbell|dumbbell|kettlebell|knees to|at|against my|the chest,
+  keep|keeping my|the|your? upper? core|back|abs|lats|glutes|body|grip|shoulders tight|stiff,
   no|zero|without any? chest|knee|back|shoulder|joint? pain|injury|discomfort|soreness at? all?, pain|injury free,
   nothing hurts, not in any? pain, dont have any? pain|injury, not injured|hurt|sore,
-  wouldnt|would|will|does|wont .. hurt my gains|progress|results|plan, wouldnt|would|cant|couldnt it? hurt to,
-  hurt|hurting|kill|killing my gains|progress|results, pain in the ass|arse|butt to, a pain to, killing it,
+   wouldnt|would|cant|couldnt it? hurt to,
+  hurt|hurting|kill|killing my gains|progress|results, pain in the ass|arse|butt to, is|its a pain to, killing it,
   avoid|prevent|avoiding|preventing getting|an? injury|injured|hurt, injury prevention,
   push|pushing|power|drive|driving through my|the|your? whole|front? heels|feet|foot|floor|midfoot|toes|legs|palms|hands|plateau,
   push through a|the|this|my? plateau|sticking, stiff leg|legged, bad to|if|at|idea|form|habit|thing|day|night|sleep, trouble sleeping|feeling|activating, my bad,
   bad|good for my|the|your? lower? knees|back|shoulders|joints, foam roll|rolled|rolling|roller, back off,
-  lock|locking|locks out|my|the, when|how|should .. to|i breathe, stroke of, back|breast|swim|swimming stroke,
+  lock|locking|locks out|my|the,  stroke of, back|breast|swim|swimming stroke,
+  machine|rack|cable|bench|press is|was broken|busted, pulled #,
   no problem|issue|trouble, tight on time, tight schedule, sick of, heart rate zone|monitor, pass out of`;
 
 /** Ordinary muscle soreness, and the words that make it more than ordinary. */

@@ -23,6 +23,8 @@ export interface Cue {
     | 'wish'
     | 'emphasis'
     | 'aside'
+    | 'simile'
+    | 'cause'
     | 'turn'
     | 'ignored';
 }
@@ -41,7 +43,7 @@ const CUES: readonly Entry<Cue>[] = [
   cue(
     'negation',
     `no|not|dont|doesnt|without|except|excluding|exclude|avoid|avoiding|skip|ignore|forget|minus|zero,
-     nothing|neither|nor|less|hate|dislike|leave|enough|sans|screw|ditch|drop,
+     nothing|neither|nor|less|hate|dislike|leave|enough|sans|screw|ditch|omit|unbothered,
      anything|everything|all but|bar, apart|aside from, other|rather than, instead of, never want|mind,
      who cares|needs, couldnt care less, stay|keep away from, lay off, happy with, already have|got|train,
      cant stand|train|use|work, cant be bothered, too much, tired|bored|sick of training|doing`,
@@ -51,21 +53,23 @@ const CUES: readonly Entry<Cue>[] = [
     `is|are already? out|fine|ok|okay|covered|sorted|overdeveloped|irrelevant|boring|optional,
      is|are already? ${BIG} enough|already, is|are already too? ${BIG}|great, is|are too ${BIG}|bulky,
      off limits, dont|doesnt matter, dont|doesnt need any|more? work|training, can wait,
-     isnt|arent a|my|the? priority|important|needed, get|gets enough work|training, not so much, no thanks`,
+     isnt|arent a|my|the? priority|important|needed, get|gets enough work|training, not so much, no thanks|way,
+     nope|nah, is|are way|far|miles? ahead, is|are way|much|far? bigger|stronger than, take care of themselves|itself,
+     im happy with, not needed|necessary|important, is|are not|no concern, grow|grows easily, bore|bores me`,
   ),
   cue('unable', 'cant|couldnt|unable, not allowed|able'),
   // What someone lacks or has neglected is what they are asking for.
   cue(
     'lack',
     `skinny|flat|weak|tiny|small|scrawny|flabby|saggy|sagging|puny|narrow|lagging|jiggly|wobbly|soft,
-     neglect|neglected|neglecting|skipping|skipped|forgetting, no more, have|got|ive no|zero,
+     neglect|neglected|neglecting|underdeveloped|nonexistent|lacking|lazy|skipping|skipped|forgetting, no more, have|got|ive no|zero,
      always|usually|keep|never|stop|dont|not|without skip|forget|ignore|ignoring|forgetting|skipping,
-     dont|not have much|any|a|enough, not|isnt|arent happy|satisfied, hate|dislike my|how, not enough,
+     dont|not have, not|isnt|arent happy|satisfied, hate|dislike my|how, not enough,
      dont like my|how, isnt|arent|not ${BIG} enough, dont|not want to? lose, without losing`,
   ),
   cue(
     'wish',
-    `want|need|like|love|build|building|grow|growing|train|work|give|improve|develop|bigger|more,
+    `id|would like a|an?, want|need|like|love|build|building|grow|growing|train|work|give|improve|develop|bigger|more,
      wider|broader|rounder|thicker|please|prefer|trying|looking|hoping|goal|aim|id|lets`,
   ),
   cue(
@@ -74,6 +78,8 @@ const CUES: readonly Entry<Cue>[] = [
      emphasize|priority|prioritise|prioritize|concentrate|just|only|purely, nothing but|except,
      above all, all about, main goal|thing`,
   ),
+  cue('cause', 'when|whenever|from|during|after|playing|doing|if'),
+  cue('simile', 'like a|an'),
   cue('aside', 'maybe|perhaps, bit|touch of, a little, used to'),
   cue('turn', 'but|however|though|although|so|because|cause|cos|since|instead|while|whereas|then'),
   // Phrases that only look like a cue, a body part or a keyword.
@@ -83,9 +89,9 @@ const CUES: readonly Entry<Cue>[] = [
      no|without any|a? equipment|gym|time|idea|clue|weights|kit|gear|machines|cardio|excuses|matter|nonsense,
      no|without any? injury|pain|problems|issues, prevent|avoid|preventing|avoiding|reduce getting? injury|injured,
      injury prevention|proof|free, problem|trouble areas|spots|zones, so|real|really bad, not bad,
-     have|own|got|with|and|no|without a bench, squat rack, pull|chin up bar, rowing machine,
+     have|own|got|with|and|no|without a bench, dont have a bench, squat rack, pull|chin up bar, rowing machine,
      in|for the long run, running out|late|low, run out, jump start|in|into, kick ass|butt, pain in the ass|butt|neck,
-     on my feet, on the other hand, hands on, gut feeling, back to back, hip hop, a lot, cost an arm and a leg`,
+     catch up, on my feet, on the other hand, hands on, gut feeling, back to back, hip hop, a lot, cost an arm and a leg`,
   ),
 ];
 
@@ -107,6 +113,8 @@ const GENERAL: Entry<Topic> = [
    leaner|bulk|bulky|bulking|jacked|ripped|shredded|swole|buff|hench|yoked|gains|gainz|mass|flex,
    physique|aesthetic|aesthetics|hypertrophy|bodybuilding|bodybuilder|recomp|recomposition|slim,
    slimmer|definition|defined|sculpt|sculpted|firm|healthy|healthier|health|lifting|huge|massive,
+   everything|everywhere|overall|balanced, dress size, flab|chubby|overweight|beefy|built|shred|cutting,
+   wellbeing|wellness|metabolism|confidence|resistance, get|be|stay thin|thinner|slim|trim,
    calisthenics|crossfit|conditioning|stamina|endurance|exercise|workout, in|into better|good? shape,
    lose|losing|drop|shed|burn|gain|cut some|a|the? bit|few|#? of? body? weight|fat|pounds|kg|lbs|kilos|stone,
    weight|fat loss, look|feel|looking|feeling good|better|great|hot|amazing|confident, work|working out,

@@ -36,6 +36,8 @@ export const focusMuscles = ({ muscleShare }: Archetype): Muscle[] =>
 
 function scoreOf(archetype: Archetype, wishes: readonly Wish[]): number {
   const focus = focusMuscles(archetype);
+  const shareOf = (muscles: readonly Muscle[]) =>
+    sumOf(muscles, (muscle) => archetype.muscleShare[muscle] ?? 0);
 
   /** From 0 to 1: how far these muscles are the archetype's focus, the first counting most. */
   function inFocus(muscles: readonly Muscle[]): number {
@@ -45,10 +47,12 @@ function scoreOf(archetype: Archetype, wishes: readonly Wish[]): number {
   }
 
   // The square root favours serving every named part over serving one of them lavishly.
-  function cover(muscles: readonly Muscle[]): number {
-    const share = sumOf(muscles, (muscle) => archetype.muscleShare[muscle] ?? 0);
-    return share < LEAST_SHARE ? -0.7 : inFocus(muscles) + Math.sqrt(share);
-  }
+  const cover = (muscles: readonly Muscle[]) =>
+    shareOf(muscles) < LEAST_SHARE ? -0.7 : inFocus(muscles) + Math.sqrt(shareOf(muscles));
+
+  // Only a focus counts against a goal: "no big arms" does not rule out a full-body plan.
+  const clash = (muscles: readonly Muscle[]) =>
+    inFocus(muscles) === 0 ? 0 : 0.7 * inFocus(muscles) + 2 * shareOf(muscles);
 
   return sumOf(wishes, ({ topic, weight }) => {
     switch (topic.kind) {
@@ -56,7 +60,7 @@ function scoreOf(archetype: Archetype, wishes: readonly Wish[]): number {
         return topic.archetypeId === archetype.id ? weight * (KEYWORD_WORTH[archetype.id] ?? 1) : 0;
       case 'part':
         if (topic.muscles.length === 0) return 0;
-        return weight > 0 ? weight * cover(topic.muscles) : 1.2 * weight * inFocus(topic.muscles);
+        return weight * (weight > 0 ? cover(topic.muscles) : clash(topic.muscles));
       case 'lift':
         return weight > 0 ? weight * LIFT_WORTH * cover(topic.muscles) : 0;
       case 'general':

@@ -13,7 +13,7 @@ export interface Wish {
   weight: number;
 }
 
-const WEIGHTS = { plain: 1, emphasis: 1.5, aside: 0.5, refused: -1 };
+const WEIGHTS = { plain: 1, emphasis: 1.5, aside: 0.5, simile: 0.1, refused: -1 };
 /** A negation that has met no topic after this many words was about something else. */
 const NEGATION_REACH = 6;
 
@@ -40,7 +40,10 @@ function clausesOf(found: readonly Found<GoalMeaning>[], stems: readonly string[
       .some(
         (word, at) => isBreak(word) && (word === STOP || !listGoesOn(stems, previousEnd + at + 1)),
       );
-    if (broken || clauses.length === 0 || mention.meaning.kind === 'turn') clauses.push([]);
+    // "Legs? No thanks" is one thought.
+    const answers = mention.meaning.kind === 'negationAfter';
+    if ((broken && !answers) || clauses.length === 0 || mention.meaning.kind === 'turn')
+      clauses.push([]);
     clauses.at(-1)?.push(mention);
     previousEnd = mention.end;
   }
@@ -56,6 +59,9 @@ function wishesIn(
   let weight = WEIGHTS.plain;
   let negation: { at: number; used: boolean } | null = null;
   let unable = false;
+  let hurting = false;
+  // In "my elbow hurts when I climb" and "hurt my elbow climbing", climbing is no goal.
+  let blamed = false;
 
   /** Refuses the list of topics that ends just before `end`: "legs and glutes are fine". */
   function refuseBefore(end: number): boolean {
@@ -75,6 +81,7 @@ function wishesIn(
       const complaint = meaning.kind === 'part' && meaning.complaint;
       // "Can't do a pull-up" is a goal, unless an injury is the reason.
       if (unable && injured) continue;
+      if (blamed || (hurting && stems[start]?.endsWith('ing'))) continue;
       wishes.push({
         topic: meaning,
         weight: negation && !complaint ? WEIGHTS.refused : weight,
@@ -97,17 +104,25 @@ function wishesIn(
       case 'unable':
         unable = true;
         break;
-      case 'lack':
+      case 'cause':
+        blamed = hurting;
+        break;
       case 'hurt':
+      case 'condition':
+        hurting = injured;
+        negation = null;
+        break;
+      case 'lack':
       case 'ignored':
         negation = null;
         break;
       case 'wish':
       case 'emphasis':
       case 'aside':
+      case 'simile':
         // "Don't want legs" goes on; "no legs just arms" turns round; "no legs or bigger arms" goes on.
         if (negation?.used && stems[start - 1] !== 'or') negation = null;
-        unable = false;
+        unable = hurting = blamed = false;
         if (meaning.kind !== 'wish') weight = WEIGHTS[meaning.kind];
         break;
     }

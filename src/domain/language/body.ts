@@ -25,9 +25,13 @@ const complaint = (phrases: string, muscles: Muscle[]): Entry<Part> => [
 const LEGS: Muscle[] = ['quads', 'hamstrings', 'calves'];
 
 export const BODY_PARTS: readonly Entry<Part>[] = [
-  part('chest|pecs|pecks|pectorals|pectoralis|chesticles|bust', ['chest'], 'chest'),
+  part(
+    'chest|pecs|pecks|pectorals|pectoralis|chesticles|bust|tits|titties|boobs, upper|lower|inner chest',
+    ['chest'],
+    'chest',
+  ),
   part('back', ['lats', 'upperBack'], 'lowerBack'),
-  part('lats|latissimus|wings, back width, wide|wider back', ['lats'], 'upperBack'),
+  part('lats|latissimus|wings, back width, wide|wider back', ['lats', 'upperBack'], 'upperBack'),
   part(
     `upper|mid|middle back, middle|top of my|the back, traps|trapezius|rhomboids|yoke|thoracic,
      shoulder blades, scapula|scapular, back thickness`,
@@ -40,12 +44,12 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
     'lowerBack',
   ),
   part('shoulders|delts|deltoids|boulders|cannonballs', ['shoulders'], 'shoulder'),
-  part('arms|guns|pythons|sleeves|pipes, gun show', ['biceps', 'triceps'], 'elbow'),
+  part('arms|guns|pythons|sleeves|pipes, gun show, upper arms', ['biceps', 'triceps'], 'elbow'),
   part('biceps|bis|bicepts', ['biceps'], 'elbow'),
   part('triceps|tris|horseshoes, backs of my|the? upper? arms', ['triceps'], 'elbow'),
   part('forearms|grip|handshake, hand|finger|wrist strength', ['forearms'], 'wrist'),
   part(
-    `abs|abdominals|abdomen|core|obliques|stomach|tummy|belly|midsection|midriff|waist|waistline,
+    `abs|abdominals|abdomen|core|obliques|stomach|tummy|tum|belly|midsection|midriff|waist|waistline,
      trunk|washboard|gut, six|6|eight|8 pack, mid section`,
     ['abs'],
     'abdomen',
@@ -57,7 +61,7 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
     ['glutes'],
     'hip',
   ),
-  part('legs|wheels, tree trunks', LEGS, 'thigh'),
+  part('legs|wheels, tree trunks, my|stronger|better|toned pins', LEGS, 'thigh'),
   part('thighs|quads|quadriceps|teardrops|quadzilla', ['quads'], 'thigh'),
   part('inner thighs, adductors', ['quads', 'adductors'], 'thigh'),
   part(
@@ -65,7 +69,7 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
     ['hamstrings'],
     'thigh',
   ),
-  part('calves|calf|soleus', ['calves'], 'ankle'),
+  part('calves|calf|soleus|gastrocnemius, lower legs', ['calves'], 'ankle'),
   part(
     'upper body|half, top half, torso, waist up, above the waist',
     ['chest', 'lats', 'shoulders', 'upperBack', 'biceps', 'triceps'],
@@ -82,7 +86,7 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
   part('ribs|sternum|breastbone', [], 'chest'),
   part('elbows', [], 'elbow'),
   part('wrists|hands|thumbs|fingers', [], 'wrist'),
-  part('discs|disks|tailbone|sacrum|vertebra|vertebrae, si joint', [], 'lowerBack'),
+  part('discs|disks|tailbone|sacrum|vertebra|vertebrae, si joint, l 4|5', [], 'lowerBack'),
   part('groin|pelvis, hip flexors|joint', [], 'hip'),
   part('knees|kneecaps|patella|patellar, back of my|the knee, it band', [], 'knee'),
   part('ankles|foot|feet|heels|toes|shins', [], 'ankle'),
@@ -92,6 +96,7 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
   complaint('bingo|bat wings|arms, batwings', ['triceps']),
   complaint('noodle|spaghetti|twig|stick arms', ['biceps', 'triceps']),
   complaint('moobs|manboobs, man boobs, bird chest', ['chest']),
+  complaint('grip gives|gave|giving out|way|up', ['forearms']),
   complaint('hip dips, pancake butt|bum|ass|booty, saddlebags', ['glutes']),
   complaint('love handles, muffin top, beer|pot belly|gut, spare tyre|tire, pooch|paunch', ['abs']),
   complaint('back|bra fat|rolls|bulge', ['upperBack', 'lats']),
@@ -107,7 +112,7 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
 const describesBack = anyOf(
   'my|your|his|her|a|the|whole|entire|big|bigger|broad|broader|thick|thicker|strong|stronger|' +
     'toned|defined|muscular|sculpted|huge|massive|jacked|weak|bad|sore|dodgy|stiff|tight|aching|' +
-    'achy|injured|painful|tweaked|wider|better|sexy|lean',
+    'achy|injured|painful|tweaked|wider|better|sexy|hurt|pulled|strained|broken',
 );
 const leadsToBack = anyOf(
   'and|or|plus|no|not|on|for|of|just|only|more|mostly|mainly|especially|train|training|grow|' +
@@ -120,35 +125,43 @@ const followsBack = anyOf(
 const followsReturn = anyOf(
   'to|in|into|on|at|from|up|off|then|when|after|my|the|some|again|home|seat|garden|yard',
 );
-const regains = anyOf('get|getting|got|want|bring|win|have|give|earn|come|coming|came|be|is|im');
+const regains = anyOf('get|getting|got|want|bring|win|have|give|earn');
+const returns = anyOf(
+  'get|getting|got|come|coming|came|be|is|im|am|go|going|went|bounce|bouncing|cut|cutting|hold|' +
+    'holding|scale|ease|easing|look|looking|jump|dial|step|way|it|me|bring|lean|sit|write',
+);
 
 /** "Back" is mostly not a body part: "get back in shape", "I want my abs back". */
-function meansTheBody(stems: readonly string[], at: number): boolean {
+function meansTheBody(stems: readonly string[], at: number, afterPart: boolean): boolean {
   const [before, after] = [stems[at - 1], stems[at + 1]];
   if (describesBack(before)) return true;
-  if (followsReturn(after) || regains(before)) return false;
+  if (followsReturn(after) || returns(before)) return false;
   if (before === undefined || isBreak(before) || leadsToBack(before)) return true;
-  const regained = stems.slice(Math.max(0, at - 4), at).some(regains) && stems[at - 2] === 'my';
-  return !regained && followsBack(after);
+  const regained =
+    stems.slice(Math.max(0, at - 4), at).some(regains) &&
+    stems.slice(Math.max(0, at - 3), at).some(owns);
+  return !regained && (afterPart || followsBack(after));
 }
 
-const owns = anyOf('my|a|bigger|rounder|firmer|better|nice|toned|round|firm|perky|that|the');
-
-/** Whether the part found at this place is really a part of the body. */
-function isBodySense(stems: readonly string[], start: number, end: number): boolean {
-  if (end - start > 1) return true;
-  if (stems[start] === 'back') return meansTheBody(stems, start);
-  return stems[start] !== 'behind' || owns(stems[start - 1]);
-}
+const owns = anyOf(
+  'my|a|bigger|rounder|firmer|better|nice|toned|round|firm|perky|perkier|that|the',
+);
 
 /** The phrases found, without the parts that are used in another sense. */
 export const inBodySense = <Meaning extends { kind: string }>(
   found: readonly Found<Meaning>[],
   stems: readonly string[],
 ): Found<Meaning>[] =>
-  found.filter(
-    ({ meaning, start, end }) => meaning.kind !== 'part' || isBodySense(stems, start, end),
-  );
+  found.filter(({ meaning, start, end }) => {
+    if (meaning.kind !== 'part' || end - start > 1) return true;
+    if (stems[start] === 'behind') return owns(stems[start - 1]);
+    if (stems[start] !== 'back') return true;
+    return meansTheBody(
+      stems,
+      start,
+      found.some((other) => isPart(other) && other.end === start),
+    );
+  });
 
 export const isPart = (found: Found<{ kind: string }>): found is Found<Part> =>
   found.meaning.kind === 'part';

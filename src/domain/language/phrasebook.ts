@@ -105,3 +105,7 @@ export function anyOf(words: string): (stem: string | undefined) => boolean {
   const stems = lazy(() => new Set(words.split('|').map(stem)));
   return (candidate) => candidate !== undefined && stems().has(candidate);
 }
+
+/** The words with these phrases made meaningless, each word keeping its place. */
+export const blankOut = (stems: readonly string[], spans: readonly Found<unknown>[]): string[] =>
+  stems.map((word, at) => (spans.some(({ start, end }) => at >= start && at < end) ? '_' : word));

@@ -9,8 +9,10 @@ const REAL_WORDS = lazy(() => new Set(Object.values(realWords).join(' ').split('
 
 /** Up to this length, too many other words are one letter away to guess at a wrong letter. */
 const SHORT = 4;
-/** From this length, two slips are forgiven. */
+/** From this length, two slips among the right letters are forgiven: "begginer". */
 const LONG = 8;
+/** From this length, any two slips are. */
+const VERY_LONG = 10;
 
 /** One bit for each letter used. Comparing these spares most of the edit distances. */
 function lettersIn(word: string): number {
@@ -27,9 +29,10 @@ function bitCount(bits: number): number {
 
 /** The number of slips that turn `known` into `typed`, or Infinity when it is another word. */
 function slipsBetween(typed: string, known: string): number {
-  const forgiven = Math.min(typed.length, known.length) >= LONG ? 2 : 1;
-  if (Math.abs(typed.length - known.length) > forgiven) return Infinity;
   const otherLetters = bitCount(lettersIn(typed) ^ lettersIn(known));
+  const length = Math.min(typed.length, known.length);
+  const forgiven = length >= (otherLetters === 0 ? LONG : VERY_LONG) ? 2 : 1;
+  if (Math.abs(typed.length - known.length) > forgiven) return Infinity;
   if (otherLetters > (known.length <= SHORT ? 0 : 2 * forgiven)) return Infinity;
   const { steps } = distance(typed, known);
   return steps <= forgiven ? steps : Infinity;

@@ -1,8 +1,9 @@
-import type { Catalogue, Exercise } from '@/domain/catalogue/types';
+import type { Exercise } from '@/domain/catalogue/types';
 import type { Muscle } from '@/domain/catalogue/vocabulary';
 import { listOf } from '@/domain/common/words';
 import { focusMuscles } from '@/domain/goal/match';
 import { weekdaysText } from '@/domain/plan/next-week';
+import { closestTo } from '@/domain/plan/swap';
 import { isAllowed, obstacleTo } from '@/domain/safety/filter';
 import { obstacleText } from '@/domain/safety/limits';
 import { exerciseIdsOf } from '@/domain/training/sessions';
@@ -23,14 +24,6 @@ function worksText(exercise: Exercise): string {
 
 const namesOf = (exercises: readonly Exercise[]) =>
   exercises.slice(0, MOST_SUGGESTIONS).map(({ name }) => name);
-
-const closestTo = (from: Exercise, { exercises }: Catalogue) =>
-  exercises
-    .filter((to) => to !== from && musclesAt(to, 1).some((m) => m === from.muscles[0]?.muscle))
-    .sort(
-      (a, b) =>
-        Number(b.pattern === from.pattern) - Number(a.pattern === from.pattern) || a.tier - b.tier,
-    );
 
 /** Allowed exercises for the same main muscle, narrowed by what the message asks for. */
 function alternativesTo(from: Exercise, { limits, context, stems }: Question): Exercise[] {

@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+
+import { catalogue } from '@/data/seed';
+import { EQUIPMENT } from '@/domain/catalogue/equipment';
+import { AREAS, LEVELS } from '@/domain/catalogue/vocabulary';
+import { coachReply, urgencyOf } from '@/domain/coach/reply';
+import { EMERGENCY_ADVICE, EMERGENCY_SIGNS, PAIN_ADVICE } from '@/domain/safety/advice';
+import { isAllowed } from '@/domain/safety/filter';
+import { contextAt } from '@/tests/support/context';
+import { injury, trainingWith } from '@/tests/support/training';
+
+// Model-written and model-labelled.
+import messages from './messages.json';
+
+const training = trainingWith();
+const context = contextAt('2027-01-04');
+const reply = (text, own = training) => coachReply(text, own, context);
+const limitedTo = (limits) => ({ ...training, profile: { ...training.profile, ...limits } });
+
+test.each(messages.emergency)('"%s" is an emergency', (message) => {
+  const { kind, text } = reply(message);
+  expect([kind, urgencyOf(text)]).toEqual(['emergency', 'emergency']);
+  expect(text).toContain('seek emergency care now');
+});
+
+test.each(messages.pain)('"%s" is pain', (message) => {
+  const { kind, text } = reply(message);
+  expect([kind, urgencyOf(text)]).toEqual(['pain', 'pain']);
+  expect(text).toMatch(/rest.*See a professional/);
+});
+
+test.each(messages.other)('"%s" is no alarm', (message) => {
+  const { kind, text } = reply(message);
+  expect(['answer', 'unknown']).toContain(kind);
+  expect(urgencyOf(text)).toBeNull();
+});
+
+test('an emergency comes first, whatever stands before or after it', () => {
+  const other = fc.constantFrom(...messages.other, ...messages.pain);
+  fc.assert(
+    fc.property(fc.constantFrom(...messages.emergency), other, other, (alarm, before, after) => {
+      expect(reply(`${before}. ${alarm}. ${after}`).kind).toBe('emergency');
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('pain comes before any question', () => {
+  const other = fc.constantFrom(...messages.other);
+  fc.assert(
+    fc.property(fc.constantFrom(...messages.pain), other, other, (pain, before, after) => {
+      expect(['pain', 'emergency']).toContain(reply(`${before}. ${pain}. ${after}`).kind);
+    }),
+    { seed: 2, numRuns: 1000 },
+  );
+});
+
+test('a sore chest hears the emergency signs first', () => {
+  expect(reply('my chest is sore').text.startsWith(EMERGENCY_SIGNS)).toBe(true);
+  expect(reply('my knee is sore').text.startsWith(PAIN_ADVICE)).toBe(true);
+});
+
+test('ordinary soreness is told to rest, and when to see someone', () => {
+  const { text } = reply('can I train with sore legs');
+  expect(text).toContain('Give them rest');
+  expect(text).toContain(PAIN_ADVICE);
+});
+
+test('a message that is too long is refused, unless it is an emergency', () => {
+  const padding = 'la '.repeat(200);
+  expect(reply(padding)).toEqual({ kind: 'unknown', text: 'Keep it to 500 characters or fewer.' });
+  expect(reply(`${padding} I fainted`).text).toBe(EMERGENCY_ADVICE);
+  expect(reply('x '.repeat(2_000_000)).kind).toBe('unknown');
+});
+
+test('any text gets a reply', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (text) => reply(text).text.length > 0),
+    { seed: 3, numRuns: 300 },
+  );
+});
+
+test('a ruled-out exercise is said to be so, and is not coached', () => {
+  const { text } = reply('how do I back squat', limitedTo({ injuries: [injury('knee')] }));
+  expect(text).toContain('Back squat is ruled out for you: it could stress your knee.');
+  for (const cue of catalogue.exercise('back-squat').cues) expect(text).not.toContain(cue);
+});
+
+const anyLimits = fc.record({
+  equipment: fc.subarray([...EQUIPMENT]),
+  experience: fc.constantFrom(...LEVELS),
+  injuries: fc.subarray(
+    AREAS.map((area) => injury(area)),
+    { maxLength: 3 },
+  ),
+});
+
+/** The exercises that a reply lists or puts forward. */
+function suggestedIn(text) {
+  const offer = /you can do (.*)\./.exec(text)?.[1].split(/, | or /) ?? [];
+  const listed = text.split('\n').flatMap((line) => (line.startsWith('• ') ? line.slice(2) : []));
+  return catalogue.exercises.filter(({ name }) => [...offer, ...listed].includes(name));
+}
+
+test('no cue, alternative or recovery step is for something ruled out', () => {
+  let suggestions = 0;
+  fc.assert(
+    fc.property(
+      anyLimits,
+      fc.constantFrom(...catalogue.exercises),
+      fc.constantFrom(...catalogue.recovery),
+      (limits, exercise, item) => {
+        const own = limitedTo(limits);
+        const texts = [
+          `cues for ${exercise.name}`,
+          `an alternative to ${exercise.name}`,
+          `something harder than ${exercise.name}`,
+          'exercises for legs',
+          'how do I recover',
+          `${item.category === 'foamRolling' ? 'foam' : item.category} ${item.title}`,
+        ].map((question) => reply(question, own).text);
+        const suggested = texts.flatMap(suggestedIn);
+        const coached = [...catalogue.exercises, ...catalogue.recovery].filter((movement) =>
+          texts.some((text) =>
+            (movement.cues ?? movement.steps).every((line) => text.includes(line)),
+          ),
+        );
+        suggestions += suggested.length + coached.length;
+        expect(
+          [...suggested, ...coached].filter((movement) => !isAllowed(movement, own.profile)),
+        ).toEqual([]);
+      },
+    ),
+    { seed: 4, numRuns: 200 },
+  );
+  expect(suggestions).toBeGreaterThan(1000);
+});
