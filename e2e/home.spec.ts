@@ -25,7 +25,7 @@ test('acceptance 8: ten days on, Home shows the repeated week and a neutral reas
   await expect(page.getByText('Week 1 · Build')).toBeVisible();
   await expect(
     page.getByText(/You had a busy week, so we picked up where you left off/),
-  ).toBeVisible();
+  ).toBeInViewport();
   await expect(page.getByRole('main')).not.toContainText(/missed|streak|behind|failed/i);
   expect((await storedTraining(page)).block.weeks[0].startDate).toBe('2027-01-14');
   await expectAccessible(page);
@@ -120,7 +120,7 @@ test('the Plan tab shows loads in the units of the user, and opens finished work
   // 60 kg is 132.3 lb, and pound plates make 130.
   await expect(button(page, /^Back squat, .*, 130 lb$/).first()).toBeVisible();
   await tab(page, 'Week 1').click();
-  await button(page, /, Done Mon 4 January/).click();
+  await button(page, /, done Mon 4 January/).click();
   await expect(page).toHaveURL(new RegExp(`/workout/summary/${done.id}$`));
 });
 
@@ -167,9 +167,9 @@ test('a subscriber builds the next block on the loads of the last, which stays r
   await tab(page, 'Plan').click();
   await button(page, /^Earlier blocks/).click();
   await button(page, /From 4 January 2027 · 12 workouts/).click();
-  await expect(button(page, /, Done /)).toHaveCount(12);
+  await expect(button(page, /, done /)).toHaveCount(12);
   await expectAccessible(page);
-  await button(page, /, Done Mon 4 January/).click();
+  await button(page, /, done Mon 4 January/).click();
   await expect(page).toHaveURL(new RegExp(`block=${training.block.id}`));
 });
 
@@ -197,5 +197,7 @@ test('a subscriber abandons a block only after a question, and keeps their injur
   expect(block.archetypeId).toBe('glutes-shoulders');
   expect(profile.injuries).toEqual(training.profile.injuries);
   await tab(page, 'Plan').click();
-  await expect(page.getByText(catalogue.archetype('glutes-shoulders').name)).toBeVisible();
+  await expect(
+    page.getByText(catalogue.archetype('glutes-shoulders').name, { exact: true }).first(),
+  ).toBeVisible();
 });

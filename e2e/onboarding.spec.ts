@@ -320,3 +320,21 @@ test('every onboarding screen passes axe', async ({ page }) => {
   await expect(page.getByRole('dialog').getByText(exercise.cues[0])).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a double tap on Build plan does not start the block unseen', async ({ page }) => {
+  await openSetup(page);
+  await button(page, 'Build plan').dblclick({ delay: 40 });
+  await button(page, 'Start').hover();
+  expect(await storedKeys(page)).toEqual([]);
+});
+
+test('a preview left open overnight starts on the new day', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-01-04T23:50') });
+  await openSetup(page);
+  await button(page, 'Build plan').click();
+  await expect(heading(page, 'Your four weeks')).toBeVisible();
+  await page.clock.fastForward('20:00');
+  await button(page, 'Start').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  expect((await storedTraining(page)).block.startDate).toBe('2027-01-05');
+});

@@ -104,3 +104,23 @@ test('an unknown settings page leads to Settings', async ({ page }) => {
   await openSettings(page, begun(), '/settings/nothing');
   await expect(heading(page, 'Settings')).toBeVisible();
 });
+
+test('an edit that was undone asks no question', async ({ page }) => {
+  await openSettings(page, begun());
+  await button(page, /^Schedule/).click();
+  await checkbox(page, 'Monday').uncheck();
+  await checkbox(page, 'Monday').check();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+});
+
+test("the browser's back asks about unsaved edits too", async ({ page }) => {
+  await openSettings(page, begun());
+  await button(page, /^Injuries/).click();
+  await checkbox(page, 'Knee').click();
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  expect((await save(page)).profile.injuries).toMatchObject([{ area: 'knee' }]);
+  await button(page, 'Done').click();
+  await expect(button(page, 'Injuries, Knee')).toBeVisible();
+});

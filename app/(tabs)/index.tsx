@@ -15,14 +15,16 @@ import { useTraining } from '@/store/training';
 export default function HomeScreen() {
   const training = useTraining();
   const today = useToday();
+  const blockOver = training.block.status !== 'active';
   return (
     <Page inTabs title="Today" subtitle={longDate(today)}>
       <InjuryQuestion />
-      <ReviewPrompt training={training} />
+      {blockOver && <ReviewPrompt training={training} />}
       <Agenda training={training} />
+      {!blockOver && <ReviewPrompt training={training} />}
       <OfferCards />
       <WeekStrip days={weekStrip(training, today)} />
-      <LatestReasons changes={training.changes} />
+      <LatestReasons training={training} />
       <RowGroup>
         <Row
           icon="leaf-outline"

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BuiltAround } from '@/components/plan/BuiltAround';
 import { ExerciseGuide } from '@/components/plan/ExerciseGuide';
 import { PlanLinks } from '@/components/plan/PlanLinks';
 import { PlanNotes } from '@/components/plan/PlanNotes';
@@ -60,8 +59,7 @@ export default function PlanScreen() {
         )}
         ListFooterComponent={
           <View style={styles.stack}>
-            <BuiltAround profile={profile} />
-            <PlanNotes notes={block.notes} />
+            <PlanNotes training={training} />
             <PlanLinks training={training} />
           </View>
         }

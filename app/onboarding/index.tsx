@@ -8,13 +8,13 @@ import { ASK_FIRST, DISCLAIMER } from '@/domain/safety/advice';
 import { space } from '@/theme';
 
 const PROMISES: { icon: IconName; text: string }[] = [
-  { icon: 'barbell-outline', text: 'Fits your equipment and your time' },
+  { icon: 'barbell-outline', text: 'Four weeks that fit your kit and time' },
   { icon: 'shield-checkmark-outline', text: 'Works around your injuries' },
   { icon: 'lock-closed-outline', text: 'No account. Stays on this device' },
 ];
 
 export default function WelcomeScreen() {
-  const roomy = useWindowDimensions().height >= 700;
+  const roomy = useWindowDimensions().height >= 740;
   return (
     <Page
       ground="navy"
@@ -31,7 +31,7 @@ export default function WelcomeScreen() {
             Adaptive Workout Plan
           </Txt>
           <Txt variant="title" style={roomy && styles.headline}>
-            Four weeks of strength, built around you
+            Strength training,{'\n'}built around you
           </Txt>
         </View>
         <BlockShape />

@@ -5,6 +5,7 @@ import { NothingSafe } from '@/components/onboarding/NothingSafe';
 import { StepBar } from '@/components/onboarding/StepBar';
 import { stepBack, ToStart } from '@/components/onboarding/ToStart';
 import { Button, ConfirmSheet, FieldError, Page } from '@/components/ui';
+import { TapGuard } from '@/components/workout/TapGuard';
 import { catalogue } from '@/data/seed';
 import { startDraft, useDraft } from '@/store/draft';
 import { useTrainingStore } from '@/store/training';
@@ -45,11 +46,14 @@ export default function PreviewScreen() {
           {step === 'failed' && (
             <FieldError message="The plan could not be saved. Free some space on this device, then tap Start again." />
           )}
-          <Button
-            title="Start"
-            busy={step === 'saving'}
-            onPress={replacing ? () => setStep('asking') : start}
-          />
+          {/* Start lies where Build plan was, and a free user gets one block. */}
+          <TapGuard view="preview">
+            <Button
+              title="Start"
+              busy={step === 'saving'}
+              onPress={replacing ? () => setStep('asking') : start}
+            />
+          </TapGuard>
         </>
       }
     >

@@ -1,11 +1,17 @@
 import { create } from 'zustand';
 
 import { catalogue } from '@/data/seed';
+import type { LocalDate } from '@/domain/calendar/dates';
 import type { Exercise } from '@/domain/catalogue/types';
 import { AREAS, type Area } from '@/domain/catalogue/vocabulary';
 import { matchGoal } from '@/domain/goal/match';
 import { sampleMovements } from '@/domain/goal/samples';
-import { newBlock, profileFrom, type BlockOutcome } from '@/domain/plan/new-block';
+import {
+  newBlock,
+  profileFrom,
+  type BlockOutcome,
+  type BlockRequest,
+} from '@/domain/plan/new-block';
 import { DEFAULT_SETUP } from '@/domain/training/profile';
 import type { Profile } from '@/domain/training/types';
 import { contextNow } from '@/services/context';
@@ -23,8 +29,8 @@ interface Draft {
   /** Named as hurt in the goal. Each is ticked once, and stays unticked if the user says so. */
   mentionedAreas: Area[];
   answers: SetupAnswers;
-  /** With the profile that it was built for. */
-  preview: { outcome: BlockOutcome; profile: Profile } | null;
+  /** With what it was built from. */
+  preview: (BlockRequest & { outcome: BlockOutcome; builtOn: LocalDate }) | null;
 }
 
 const currentTraining = () => useTrainingStore.getState().training;
@@ -92,27 +98,25 @@ export function repeatGoal() {
 
 export const keepAnswers = (answers: SetupAnswers) => useDraft.setState({ answers, preview: null });
 
-function build(): Draft['preview'] {
+export function buildPreview() {
   const { choice, goalText } = useDraft.getState();
-  if (!choice) return null;
-  const profile = draftProfile();
+  if (!choice) return;
+  const context = contextNow();
   const request = {
     archetypeId: choice.archetypeId,
     goalText: goalText.trim(),
-    profile,
+    profile: draftProfile(),
     previous: currentTraining(),
   };
-  return { outcome: newBlock(request, contextNow()), profile };
+  const outcome = newBlock(request, context);
+  useDraft.setState({ preview: { ...request, outcome, builtOn: context.today } });
 }
-
-export const buildPreview = () => useDraft.setState({ preview: build() });
 
 /** Makes the previewed block the active one. On false nothing has changed. */
 export async function startDraft(): Promise<boolean> {
-  const shown = useDraft.getState().preview?.outcome;
-  if (shown?.kind !== 'built') return false;
-  // A preview left open overnight would start in the past.
-  if (shown.training.block.startDate !== contextNow().today) buildPreview();
+  const shown = useDraft.getState().preview;
+  // An old preview would start in the past, or from loads that have since moved on.
+  if (shown?.builtOn !== contextNow().today || shown.previous !== currentTraining()) buildPreview();
   const outcome = useDraft.getState().preview?.outcome;
   return outcome?.kind === 'built' && beginBlock(outcome.training);
 }

@@ -1,11 +1,11 @@
 import { Notice } from '@/components/ui';
-import { isRepeated } from '@/domain/schedule/reflow';
 import { agendaFor } from '@/domain/schedule/today';
 import type { Training } from '@/domain/training/types';
 import { useDayContext } from '@/hooks/use-today';
 
 import { BlockEnd } from './BlockEnd';
 import { OnHold } from './OnHold';
+import { repeatReason } from './reasons';
 import { RestDay } from './RestDay';
 import { TrainingDay } from './TrainingDay';
 
@@ -14,13 +14,15 @@ export function Agenda({ training }: { training: Training }) {
   const agenda = agendaFor(training, useDayContext());
   if (agenda.kind === 'blockOver') return <BlockEnd training={training} />;
   if (agenda.kind === 'nothingSafe') return <OnHold />;
+  const repeat = repeatReason(training);
   return (
     <>
-      {isRepeated(agenda.week) && (
+      {repeat && (
         <Notice
           tint="done"
           icon="refresh"
-          title={`Week ${agenda.week.index} repeats, with fresh dates`}
+          title={`Week ${agenda.week.index} repeats`}
+          text={repeat.message}
         />
       )}
       {agenda.kind === 'restDay' || agenda.kind === 'restFirst' ? (

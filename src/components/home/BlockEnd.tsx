@@ -31,7 +31,7 @@ export function BlockEnd({ training }: { training: Training }) {
         badge="Block finished"
         badgeTint="done"
         title={catalogue.archetype(training.block.archetypeId).name}
-        detail="Your next block starts from where this one ends."
+        detail="Your weights carry into the next block."
         action={{ title: 'Build the next block', onPress: planSameGoal }}
       >
         {sessions > 0 && (

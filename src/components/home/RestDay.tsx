@@ -38,7 +38,7 @@ export function RestDay({ agenda, training }: Props) {
         badge={weekLabel(week)}
         badgeTint={weekTint(week)}
         title={title}
-        detail={`${item.title} · ${item.minutes} min`}
+        detail={`${item.title} · ${item.minutes}\u00a0min`}
         action={{
           title: 'Start recovery',
           icon: 'leaf',

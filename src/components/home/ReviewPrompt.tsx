@@ -17,7 +17,7 @@ export function ReviewPrompt({ training }: { training: Training }) {
         detail={
           last
             ? 'Do it first, so that the next block starts from what you earned.'
-            : 'How did your week go? It takes a minute.'
+            : 'How did your week go?'
         }
         onPress={openReview}
       />

@@ -17,11 +17,7 @@ function Day({ day: { date, weekday, isToday, mark } }: { day: StripDay }) {
       aria-label={[isToday && 'Today', longDate(date), MARK_WORDS[mark]].filter(Boolean).join(', ')}
       style={styles.day}
     >
-      <Txt
-        variant={isToday ? 'label' : 'small'}
-        tone={isToday ? 'accent' : 'muted'}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Txt variant="label" tone={isToday ? 'accent' : 'muted'} maxFontSizeMultiplier={1.3}>
         {weekdayName(weekday).charAt(0)}
       </Txt>
       <View style={[styles.disc, isToday && styles.today, styles[mark], filled && styles.due]}>

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { BuiltAround } from '@/components/plan/BuiltAround';
 import { ExerciseGuide } from '@/components/plan/ExerciseGuide';
 import { MuscleShares } from '@/components/plan/MuscleShares';
 import { PlanNotes } from '@/components/plan/PlanNotes';
 import { SessionCard } from '@/components/plan/SessionCard';
 import { WeekTabs } from '@/components/plan/WeekTabs';
 import { ChangeList } from '@/components/review/ChangeList';
-import { Card, Txt } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { volumeOf } from '@/domain/plan/budget';
 import { sessionsOf } from '@/domain/training/sessions';
@@ -23,8 +22,7 @@ export function BlockPreview({ training }: { training: Training }) {
   return (
     <>
       <WeekTabs weeks={block.weeks} shown={week} onChange={setWeekIndex} />
-      <BuiltAround profile={profile} />
-      <PlanNotes notes={block.notes} />
+      <PlanNotes training={training} />
       {week.sessions.map((session) => (
         <SessionCard
           key={session.id}
@@ -34,9 +32,7 @@ export function BlockPreview({ training }: { training: Training }) {
           onShowCues={setGuided}
         />
       ))}
-      <Txt variant="small" tone="muted" centred>
-        Tap an exercise to see how it is done.
-      </Txt>
+
       <Card title="Where the work goes" aside="All four weeks">
         <MuscleShares
           amounts={volumeOf(

@@ -8,13 +8,28 @@ import { ExperienceSection } from '@/components/setup/ExperienceSection';
 import { InjurySection } from '@/components/setup/InjurySection';
 import { ScheduleSection } from '@/components/setup/ScheduleSection';
 import { WeightSection } from '@/components/setup/WeightSection';
-import { Button, Page } from '@/components/ui';
+import { scheduleText } from '@/components/setup/wording';
+import { Button, Page, Txt } from '@/components/ui';
+import { LEVEL_LABELS } from '@/domain/catalogue/labels';
 import { buildPreview, keepAnswers, useDraft } from '@/store/draft';
 import type { SetupAnswers } from '@/store/setup-answers';
 import { space } from '@/theme';
 
 import { StepBar } from './StepBar';
 import { stepBack } from './ToStart';
+
+/** The answers that lie below the fold, so that none is accepted unseen. */
+function Recap() {
+  const text = useDraft(
+    ({ answers: { availability, experience, units } }) =>
+      `${scheduleText(availability)} · ${LEVEL_LABELS[experience]} · ${units}`,
+  );
+  return (
+    <Txt variant="caption" tone="muted" centred maxFontSizeMultiplier={1.3}>
+      {text}
+    </Txt>
+  );
+}
 
 export function SetupForm() {
   const [defaultValues] = useState(() => useDraft.getState().answers);
@@ -53,7 +68,12 @@ export function SetupForm() {
       bar={<StepBar step={2} />}
       title="Your set-up"
       scrollRef={scroller}
-      footer={<Button title="Build plan" onPress={build} />}
+      footer={
+        <>
+          <Recap />
+          <Button title="Build plan" onPress={build} />
+        </>
+      }
     >
       <View ref={form} collapsable={false} style={styles.form}>
         <EquipmentSection control={control} />

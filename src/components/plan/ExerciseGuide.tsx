@@ -6,6 +6,7 @@ import { EQUIPMENT_LABELS } from '@/domain/catalogue/equipment';
 import { MUSCLE_LABELS } from '@/domain/catalogue/labels';
 import { listOf } from '@/domain/common/words';
 import type { PlannedSet, Profile } from '@/domain/training/types';
+import { formatClock } from '@/domain/workout/wording';
 import { space } from '@/theme';
 
 import { Figures } from './Figures';
@@ -22,7 +23,7 @@ export function ExerciseGuide({ set, profile, onClose }: Props) {
   const exercise = catalogue.exercise(set.exerciseId);
   const load = loadWanted(set, exercise, profile);
   const muscles = listOf(exercise.muscles.map(({ muscle }) => MUSCLE_LABELS[muscle]));
-  const kit = listOf(exercise.equipment.map((item) => EQUIPMENT_LABELS[item].toLowerCase()));
+  const kit = exercise.equipment.map((item) => EQUIPMENT_LABELS[item].toLowerCase()).join(', ');
   return (
     <Sheet visible title={exercise.name} onClose={onClose}>
       <Txt tone="muted">
@@ -36,7 +37,7 @@ export function ExerciseGuide({ set, profile, onClose }: Props) {
               label: `${exercise.measure} ${exercise.perSide ? 'each side' : 'to aim for'}`,
             },
             ...(load ? [{ value: load, label: 'weight' }] : []),
-            { value: `${set.restSec} s`, label: 'rest' },
+            { value: formatClock(set.restSec), label: 'rest' },
           ]}
         />
       </Card>

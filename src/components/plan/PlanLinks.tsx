@@ -21,14 +21,14 @@ export function PlanLinks({ training }: { training: Training }) {
         <Row
           icon="clipboard-outline"
           title="Weekly review"
-          detail="Say how it felt, and the plan adapts"
+          detail="Say how it felt"
           onPress={openReview}
         />
       )}
       <Row
-        icon="git-branch-outline"
+        icon="reader-outline"
         title="What changed, and why"
-        detail="Every change, with its reason"
+
         onPress={() => router.navigate('/reasons')}
       />
       {earlier > 0 && (
@@ -42,9 +42,7 @@ export function PlanLinks({ training }: { training: Training }) {
       <Row
         icon="add"
         title="Start a new block"
-        detail={
-          training.workout ? 'Finish your workout first' : 'Four new weeks, with your weights kept'
-        }
+        detail={training.workout ? 'Finish your workout first' : 'Your weights carry over'}
         disabled={training.workout !== null}
         onPress={planNewGoal}
       />

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Divider, Row, Txt } from '@/components/ui';
+import { Badge, Card, Divider, Icon, Row, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { counted } from '@/domain/common/words';
 import { byExercise, countedSets, isToDo } from '@/domain/training/sessions';
@@ -51,9 +51,12 @@ export function SessionCard({ session, sessionMinutes, profile, badge, onShowCue
                 .filter(Boolean)
                 .join(', ')}
               trailing={
-                <Txt variant="number">
-                  {own.length} × {reps}
-                </Txt>
+                <View style={styles.dose}>
+                  <Txt variant="number">
+                    {own.length} × {reps}
+                  </Txt>
+                  <Icon name="chevron-forward" size={14} tone="muted" />
+                </View>
               }
               onPress={() => onShowCues(set)}
             />
@@ -68,4 +71,5 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 2, gap: 0 },
   head: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
   words: { flex: 1 },
+  dose: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

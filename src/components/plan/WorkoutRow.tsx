@@ -17,12 +17,14 @@ interface Props {
 /** A finished workout, which opens its Summary. */
 export function WorkoutRow({ session, blockId }: Props) {
   const { sets } = sessionTotals(session, catalogue);
+  const detail = `${shortDate(session.loggedOn ?? session.date)} · ${counted(sets, 'set')}`;
   return (
     <Row
       icon="checkmark"
       tint="done"
       title={session.name}
-      detail={`Done ${shortDate(session.loggedOn ?? session.date)} · ${counted(sets, 'set')}`}
+      detail={detail}
+      label={`${session.name}, done ${detail}`}
       onPress={() =>
         router.navigate({
           pathname: '/workout/summary/[sessionId]',

@@ -1,5 +1,6 @@
+import { shortWeekday } from '@/components/setup/wording';
 import { catalogue } from '@/data/seed';
-import { dayAndMonth, weekdayName, weekdayOf, type LocalDate } from '@/domain/calendar/dates';
+import { dayAndMonth, weekdayOf, type LocalDate } from '@/domain/calendar/dates';
 import type { Exercise } from '@/domain/catalogue/types';
 import { capitalise, counted } from '@/domain/common/words';
 import { sessionSeconds } from '@/domain/plan/budget';
@@ -10,14 +11,14 @@ import { formatLoad } from '@/domain/weight/units';
 import type { Tint } from '@/theme';
 
 export const WEEK_PURPOSE: Record<WeekType, string> = {
-  build: 'Settle into the lifts and add a little at a time.',
+  build: 'Settle in, and add a little at a time.',
   push: 'The biggest week of the block.',
   deload: 'Fewer sets and lighter weights, so that you recover.',
 };
 
 /** "Wed 13 January" */
 export const shortDate = (date: LocalDate): string =>
-  `${weekdayName(weekdayOf(date)).slice(0, 3)} ${dayAndMonth(date)}`;
+  `${shortWeekday(weekdayOf(date))} ${dayAndMonth(date)}`;
 
 export const weekLabel = ({ index, type }: Week): string => `Week ${index} · ${capitalise(type)}`;
 
@@ -31,7 +32,7 @@ export const sessionSize = (sets: readonly PlannedSet[], sessionMinutes: number)
   [
     counted(byExercise(sets).length, 'exercise'),
     counted(sets.length, 'set'),
-    `about ${minutesFor(sets, sessionMinutes)} min`,
+    `about\u00a0${minutesFor(sets, sessionMinutes)}\u00a0min`,
   ].join(' · ');
 
 /** "8–12", or "30 s" for a hold. A target that has passed the range stretches it. */

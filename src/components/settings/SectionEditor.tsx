@@ -3,16 +3,19 @@ import { useForm } from 'react-hook-form';
 
 import { ChangeList } from '@/components/review/ChangeList';
 import { Button, Card, LeaveGuard, Notice, Page, Txt } from '@/components/ui';
+import { TapGuard } from '@/components/workout/TapGuard';
 import { applySetup } from '@/domain/plan/apply-setup';
 import type { ChangeLog } from '@/domain/training/types';
 import { answersFrom, setupFrom, type SetupAnswers } from '@/store/setup-answers';
-import { act, useTraining } from '@/store/training';
+import { act, useTraining, useTrainingStore } from '@/store/training';
 
 import { backToSettings, type Section } from './sections';
 
 /** Edits one part of the set-up, and then lists what that changed in the plan. */
 export function SectionEditor({ section: { title, Fields } }: { section: Section }) {
   const { profile } = useTraining();
+  // The storage banner speaks for a save that failed.
+  const saveFailed = useTrainingStore((state) => state.saveFailed);
   const [changes, setChanges] = useState<ChangeLog[] | null>(null);
   const { control, handleSubmit, formState } = useForm<SetupAnswers>({
     defaultValues: answersFrom(profile),
@@ -33,19 +36,25 @@ export function SectionEditor({ section: { title, Fields } }: { section: Section
         key="saved"
         title={title}
         back={backToSettings}
-        footer={<Button title="Done" onPress={backToSettings} />}
+        footer={
+          <TapGuard view="saved">
+            <Button title="Done" onPress={backToSettings} />
+          </TapGuard>
+        }
       >
-        <Notice
-          role="status"
-          tint="done"
-          icon="checkmark-circle"
-          title="Saved"
-          text={
-            changes.length > 0
-              ? 'Your plan is up to date. Finished workouts stay as they were.'
-              : 'Your exercises stay as they are.'
-          }
-        />
+        {!saveFailed && (
+          <Notice
+            role="status"
+            tint="done"
+            icon="checkmark-circle"
+            title="Saved"
+            text={
+              changes.length > 0
+                ? 'Your plan is up to date. Finished workouts stay as they were.'
+                : 'Your exercises stay as they are.'
+            }
+          />
+        )}
         {changes.length > 0 && (
           <Card title="What changed, and why">
             <ChangeList changes={changes} />

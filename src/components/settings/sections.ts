@@ -7,10 +7,9 @@ import type { SectionProps } from '@/components/setup/form';
 import { InjurySection } from '@/components/setup/InjurySection';
 import { ScheduleSection } from '@/components/setup/ScheduleSection';
 import { WeightSection } from '@/components/setup/WeightSection';
-import { equipmentList, shortList, singlesOf } from '@/components/setup/wording';
+import { scheduleText, shortList, singlesOf } from '@/components/setup/wording';
 import type { IconName } from '@/components/ui';
-import { MONDAY_FIRST, weekdayName } from '@/domain/calendar/dates';
-import { EQUIPMENT_PRESETS } from '@/domain/catalogue/equipment';
+import { EQUIPMENT_LABELS, EQUIPMENT_PRESETS } from '@/domain/catalogue/equipment';
 import { AREA_LABELS, LEVEL_LABELS } from '@/domain/catalogue/labels';
 import { sameMembers } from '@/domain/common/lists';
 import { capitalise } from '@/domain/common/words';
@@ -34,17 +33,14 @@ export const SECTIONS: readonly Section[] = [
     Fields: EquipmentSection,
     summary: ({ equipment }) =>
       EQUIPMENT_PRESETS.find((preset) => sameMembers(preset.equipment, equipment))?.label ??
-      equipmentList(equipment),
+      capitalise(shortList(equipment.map((item) => EQUIPMENT_LABELS[item].toLowerCase()))),
   },
   {
     id: 'schedule',
     title: 'Schedule',
     icon: 'calendar-outline',
     Fields: ScheduleSection,
-    summary: ({ availability: { trainingDays, sessionMinutes } }) => {
-      const days = MONDAY_FIRST.filter((day) => trainingDays.includes(day));
-      return `${days.map((day) => weekdayName(day).slice(0, 3)).join(', ')} · ${sessionMinutes} min`;
-    },
+    summary: ({ availability }) => scheduleText(availability),
   },
   {
     id: 'injuries',
@@ -52,8 +48,9 @@ export const SECTIONS: readonly Section[] = [
     icon: 'bandage-outline',
     Fields: InjurySection,
     summary: (answers) =>
-      shortList([...answers.areas.map((area) => AREA_LABELS[area]), ...singlesOf(answers)]) ||
-      'None',
+      capitalise(
+        shortList([...answers.areas.map((area) => AREA_LABELS[area]), ...singlesOf(answers)]),
+      ) || 'None',
   },
   {
     id: 'experience',

@@ -9,6 +9,7 @@ import { toggled } from '@/store/setup-answers';
 import { space, TOUCH_SIZE } from '@/theme';
 
 import { Question } from './Question';
+import { shortWeekday } from './wording';
 
 interface Props {
   value: Availability;
@@ -42,7 +43,7 @@ export function AvailabilityFields({
           {MONDAY_FIRST.map((day) => (
             <Chip
               key={day}
-              title={weekdayName(day).slice(0, 3)}
+              title={shortWeekday(day)}
               label={weekdayName(day)}
               selected={trainingDays.includes(day)}
               onPress={() => toggle(day)}

@@ -32,7 +32,7 @@ export function Checklist<Item extends string>(props: Props<Item>) {
             <Icon
               name={ticked ? 'checkbox' : 'square-outline'}
               size={24}
-              color={ticked ? colors.coral : colors.outline}
+              color={ticked ? colors.navy : colors.outline}
             />
             <Txt style={styles.label}>{labelOf(item)}</Txt>
           </Touch>

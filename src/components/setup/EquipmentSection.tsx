@@ -14,7 +14,6 @@ import { toggled } from '@/store/setup-answers';
 import { Checklist } from './Checklist';
 import type { SectionProps } from './form';
 import { Question } from './Question';
-import { equipmentList } from './wording';
 
 export function EquipmentSection({ control, alone }: SectionProps) {
   const { value, onChange } = useController({ control, name: 'equipment' }).field;
@@ -32,7 +31,15 @@ export function EquipmentSection({ control, alone }: SectionProps) {
           />
         ))}
       </ChipGroup>
-      <Disclosure title="Equipment checklist" summary={equipmentList(value)} startOpen={alone}>
+      <Disclosure
+        title="Equipment checklist"
+        summary={
+          value.length > 0
+            ? `${value.length} of ${EQUIPMENT.length} ticked`
+            : 'Just a floor and a wall'
+        }
+        startOpen={alone}
+      >
         {EQUIPMENT_GROUPS.map(({ title, equipment }) => (
           <Checklist
             key={title}

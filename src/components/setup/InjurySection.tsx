@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, ChipGroup, Notice, Row, RowGroup } from '@/components/ui';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
@@ -24,6 +24,7 @@ export function InjurySection({ control, mentioned = [] }: Props) {
   const patterns = useController({ control, name: 'patterns' }).field;
   const exercises = useController({ control, name: 'exerciseIds' }).field;
   const [sheet, setSheet] = useState<'patterns' | 'exercises' | null>(null);
+  const largeText = useWindowDimensions().fontScale > 1.15;
   const fromGoal = mentioned.filter((area) => areas.value.includes(area));
 
   return (
@@ -42,7 +43,7 @@ export function InjurySection({ control, mentioned = [] }: Props) {
             title={capitalise(AREA_LABELS[area])}
             selected={areas.value.includes(area)}
             onPress={() => areas.onChange(toggled(AREAS, areas.value, area))}
-            style={styles.area}
+            style={[styles.area, largeText && styles.wideArea]}
           />
         ))}
       </ChipGroup>
@@ -59,7 +60,7 @@ export function InjurySection({ control, mentioned = [] }: Props) {
       <RowGroup>
         <Row
           title="Avoid a type of movement"
-          detail={shortList(singlesOf({ patterns: patterns.value, exerciseIds: [] }))}
+          detail={capitalise(shortList(singlesOf({ patterns: patterns.value, exerciseIds: [] })))}
           onPress={() => setSheet('patterns')}
         />
         <Row
@@ -84,4 +85,7 @@ export function InjurySection({ control, mentioned = [] }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ area: { flexGrow: 1, paddingHorizontal: 10 } });
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 2 },
+  wideArea: { flexBasis: '45%' },
+});

@@ -7,7 +7,7 @@ const wordsOf = (text: string) =>
     .split(/[^a-z0-9]+/)
     .filter(Boolean);
 
-/** By name, shortest first. "Pull ups", "pullup" and "up pull" all find the pull-up. */
+/** By name, the best known first. "Pull ups", "pullup" and "up pull" all find the pull-up. */
 export function findExercises(query: string, exercises: readonly Exercise[]): Exercise[] {
   const wanted = wordsOf(query).map((word) => word.replace(/(ss)es$|(..)s$/, '$1$2'));
   if (wanted.length === 0) return [];
@@ -16,5 +16,5 @@ export function findExercises(query: string, exercises: readonly Exercise[]): Ex
       const joined = wordsOf(name).join('');
       return wanted.every((word) => joined.includes(word));
     })
-    .sort((a, b) => a.name.length - b.name.length);
+    .sort((a, b) => a.tier - b.tier || a.name.length - b.name.length);
 }

@@ -1,22 +1,25 @@
 import { catalogue } from '@/data/seed';
-import { EQUIPMENT, EQUIPMENT_LABELS, type Equipment } from '@/domain/catalogue/equipment';
+import { MONDAY_FIRST, weekdayName } from '@/domain/calendar/dates';
 import { PATTERN_LABELS, STRESS_LABELS } from '@/domain/catalogue/labels';
 import type { Area } from '@/domain/catalogue/vocabulary';
-import { capitalise, listOf } from '@/domain/common/words';
+import { listOf } from '@/domain/common/words';
 import { AREA_BLOCKS } from '@/domain/safety/areas';
+import type { Availability } from '@/domain/training/types';
 import type { SetupAnswers } from '@/store/setup-answers';
 
-/** "A, b and 3 more" */
+export const shortWeekday = (weekday: number): string => weekdayName(weekday).slice(0, 3);
+
+/** "a, b and 3 more" */
 export function shortList(items: readonly string[], most = 3): string {
   const shown =
     items.length > most + 1 ? [...items.slice(0, most), `${items.length - most} more`] : items;
-  return capitalise(listOf(shown));
+  return listOf(shown);
 }
 
-export function equipmentList(equipment: readonly Equipment[]): string {
-  if (equipment.length === 0) return 'Just a floor and a wall';
-  if (equipment.length === EQUIPMENT.length) return `All ${EQUIPMENT.length} items`;
-  return shortList(equipment.map((item) => EQUIPMENT_LABELS[item].toLowerCase()));
+/** "Mon, Wed, Fri · 45 min" */
+export function scheduleText({ trainingDays, sessionMinutes }: Availability): string {
+  const days = MONDAY_FIRST.filter((day) => trainingDays.includes(day));
+  return `${days.map(shortWeekday).join(', ') || 'No days'} · ${sessionMinutes} min`;
 }
 
 /** Everything that an area rules out, as a sentence or two. */

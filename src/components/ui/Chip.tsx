@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, space } from '@/theme';
+import { colors, palettes, radius, space } from '@/theme';
 
 import { usePalette } from './ground';
 import { Touch } from './Touch';
@@ -19,6 +19,8 @@ interface Props {
 
 export function Chip({ title, label = title, selected, onPress, role = 'checkbox', style }: Props) {
   const palette = usePalette();
+  // On a light page coral is kept for the main button.
+  const fill = palette === palettes.navy ? colors.coral : colors.navy;
   return (
     <Touch
       role={role}
@@ -28,7 +30,7 @@ export function Chip({ title, label = title, selected, onPress, role = 'checkbox
       style={[
         styles.chip,
         selected
-          ? styles.selected
+          ? { backgroundColor: fill, borderColor: fill }
           : { backgroundColor: palette.raised, borderColor: palette.border },
         style,
       ]}
@@ -65,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
   },
-  selected: { backgroundColor: colors.coral, borderColor: colors.coral },
+
   title: { fontSize: 14 },
   selectedTitle: { color: colors.white },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

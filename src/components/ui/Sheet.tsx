@@ -44,13 +44,6 @@ export function Sheet({ visible, onClose, title, footer, ground = 'light', child
     >
       <Ground value={ground}>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
-          />
           <View
             onAccessibilityEscape={onClose}
             style={[
@@ -66,6 +59,8 @@ export function Sheet({ visible, onClose, title, footer, ground = 'light', child
               <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
             </View>
             <ScrollView
+              // A sheet that moves on to another step starts at the top.
+              key={title}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
@@ -74,6 +69,13 @@ export function Sheet({ visible, onClose, title, footer, ground = 'light', child
             </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
+          />
         </KeyboardAvoidingView>
       </Ground>
     </Modal>
@@ -113,7 +115,8 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  // Reversed, so that the panel comes before the backdrop and takes the focus.
+  scrim: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.scrim },
   backdrop: { flexGrow: 1 },
   panel: {
     flexShrink: 1,
