@@ -13,7 +13,7 @@ export function OfferCards() {
     <YesOrNo
       key={exercise.id}
       title={`${exercise.name}: try ${formatLoad(to, units, exercise)}?`}
-      text={`You are ready for more than ${formatLoad(from, units, exercise)}. The next weight is a bigger step than the plan takes by itself, so it is your call. Reps would start again from the bottom of the range.`}
+      text={`It is a big step from ${formatLoad(from, units, exercise)}, so it is your call. Your reps would start lower again.`}
       yes="Move up"
       no="Stay here"
       subject={exercise.name}

@@ -1,4 +1,4 @@
-import { daysBetween, longDate, type LocalDate } from '@/domain/calendar/dates';
+import { daysBetween, type LocalDate } from '@/domain/calendar/dates';
 import { withReasons } from '@/domain/training/reasons';
 import {
   currentWeek,
@@ -53,18 +53,14 @@ function pickUp(training: Training, context: Context): Training {
   );
 
   const week = currentWeek(laid.block);
-  const next = nextSession(laid.block);
   const repeats = week && !isBegun(week) ? ` Week ${week.index} starts again.` : '';
-  const when = next
-    ? ` Your next session is ${next.date === context.today ? 'today' : `on ${longDate(next.date)}`}.`
-    : '';
   return withReasons(
     laid,
     [
       ...special.map(({ index }) =>
         reflowReason(`Week ${index} is back on your usual days and minutes: its dates moved.`),
       ),
-      reflowReason(`You had a busy week, so we picked up where you left off.${repeats}${when}`),
+      reflowReason(`You had a busy week, so we picked up where you left off.${repeats}`),
     ],
     context,
   );
