@@ -1,9 +1,11 @@
 import { catalogue } from '@/data/seed';
+import { coachReply } from '@/domain/coach/reply';
 import { matchGoal } from '@/domain/goal/match';
+import type { BlockOutcome } from '@/domain/plan/new-block';
 import { DEFAULT_SETUP } from '@/domain/training/profile';
 import { platesFor } from '@/domain/weight/plates';
 
-import { buildBlock } from './plan';
+import { buildBlock, contextOn, SAMPLE_REQUEST } from './plan';
 import { requestSchema, type PlanRequest, type Request } from './requests';
 
 const LONGEST_LINE = 100_000;
@@ -17,12 +19,23 @@ function plan(request: PlanRequest) {
   return { block, changes, notes: block.notes, ms };
 }
 
+let sample: BlockOutcome | undefined;
+
+/** The coach's reply on the first day of a block built from Setup's defaults. */
+function chat(text: string) {
+  sample ??= buildBlock(SAMPLE_REQUEST);
+  if (sample.kind !== 'built') throw new Error('The default set-up gave no block.');
+  return coachReply(text, sample.training, contextOn(SAMPLE_REQUEST.startDate));
+}
+
 function answer(request: Request): object {
   switch (request.op) {
     case 'content':
       return { exercises: catalogue.exercises, archetypes: catalogue.archetypes };
     case 'goal':
       return matchGoal(request.text, catalogue);
+    case 'chat':
+      return chat(request.text);
     case 'plan':
       return plan(request);
     case 'plates':

@@ -7,6 +7,18 @@ import type { Context, InjuryRule } from '@/domain/training/types';
 
 import type { PlanRequest } from './requests';
 
+/** A full-body goal with Setup's defaults. */
+export const SAMPLE_REQUEST: PlanRequest = {
+  ...DEFAULT_SETUP,
+  op: 'plan',
+  archetypeId: 'full-body',
+  startDate: '2027-01-04',
+  sessionMinutes: 45,
+  injuryAreas: [],
+  blockedPatterns: [],
+  blockedExerciseIds: [],
+};
+
 /** A context whose clock and ids follow from the day alone, so that answers repeat exactly. */
 export function contextOn(today: LocalDate): Context {
   let lastId = 0;

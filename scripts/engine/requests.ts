@@ -64,6 +64,7 @@ function platesProblem({ target, units, pairs = {} }: z.infer<typeof platesField
 export const requestSchema = z.discriminatedUnion('op', [
   z.object({ op: z.literal('content') }),
   z.object({ op: z.literal('goal'), text: z.string().check(unless(goalTextProblem)) }),
+  z.object({ op: z.literal('chat'), text: z.string() }),
   plan,
   platesFields.check(unless(platesProblem)),
 ]);

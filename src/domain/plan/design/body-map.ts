@@ -5,6 +5,10 @@ import type { Muscle, Pattern } from '@/domain/catalogue/vocabulary';
 export const REGIONS = ['knee', 'hip', 'push', 'pull'] as const;
 export type Region = (typeof REGIONS)[number];
 
+/** Regions as bits, so that the search can test an exercise against a day's theme at once. */
+export const bitsOf = (regions: readonly Region[]): number =>
+  regions.reduce((bits, region) => bits | (1 << REGIONS.indexOf(region)), 0);
+
 export const REGION_OF_MUSCLE: Record<Muscle, Region | null> = {
   quads: 'knee',
   calves: 'knee',

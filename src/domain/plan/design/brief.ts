@@ -5,6 +5,7 @@ import { CEILING, warmUpSeconds } from '@/domain/plan/budget';
 import { isAllowed } from '@/domain/safety/filter';
 
 import { FAMILIES, FAMILY_OF_PATTERN, REGIONS, worksDirectly, type Region } from './body-map';
+import { PRACTISED_LIFTS } from './prescription';
 import type { DesignRequest } from './types';
 
 /** Up to this many minutes a week, all the time on offer is worth using. */
@@ -35,10 +36,14 @@ export interface Brief {
   fewestExercises: number;
   /** Whether a day with loaded compounds should give one of them three sets. */
   wantsMainLift: boolean;
+  /** For a beginner with little time, a third set would crowd out a whole movement. */
+  prefersTwoSets: boolean;
   topMuscle: Muscle;
   wantedFamilies: Region[];
   /** Whether there are exercises enough to lead with the goal's first muscle. */
   canFocus: boolean;
+  /** Whether that muscle should be worked on two days. */
+  wantsFrequency: boolean;
   canPull: boolean;
   /** Whether every region can be worked with weights, so that the goal's shares can be met. */
   isUnhindered: boolean;
@@ -58,6 +63,8 @@ export function briefFor(request: DesignRequest, catalogue: Catalogue): Brief {
   );
   const offers = (region: Region, exercises: Exercise[]) =>
     exercises.some((exercise) => FAMILY_OF_PATTERN[exercise.pattern] === region);
+  const weekdays = [...trainingDays].sort((a, b) => a - b);
+  const waysToTop = allowed.filter((exercise) => worksDirectly(exercise, topMuscle)).length;
   const loaded = allowed.filter((exercise) => exercise.loadStep > 0);
   return {
     request,
@@ -65,7 +72,7 @@ export function briefFor(request: DesignRequest, catalogue: Catalogue): Brief {
     archetype,
     experience,
     sessionMinutes,
-    weekdays: [...trainingDays].sort((a, b) => a - b),
+    weekdays,
     allowed,
     ceiling: CEILING[experience],
     workSeconds,
@@ -73,8 +80,11 @@ export function briefFor(request: DesignRequest, catalogue: Catalogue): Brief {
     fillsTime: trainingDays.length <= worthwhileDays,
     fewestExercises: sessionMinutes >= 45 ? 3 : 2,
     wantsMainLift: experience !== 'new' && sessionMinutes >= 45,
+    prefersTwoSets: experience === 'new' && sessionMinutes < 30,
     topMuscle,
-    canFocus: allowed.filter((exercise) => worksDirectly(exercise, topMuscle)).length >= 2,
+    canFocus: waysToTop >= 2,
+    wantsFrequency:
+      waysToTop > 0 && weekdays.some((a) => weekdays.some((b) => a !== b && !areAdjacent(a, b))),
     canPull: offers('pull', allowed),
     isUnhindered: REGIONS.every((region) => offers(region, loaded)),
     wantedFamilies: REGIONS.filter(
@@ -86,7 +96,7 @@ export function briefFor(request: DesignRequest, catalogue: Catalogue): Brief {
 
 /** The lifts that a strength goal builds its days around. */
 export const practisedIds = ({ style, signatureExerciseIds }: Archetype): string[] =>
-  style === 'strength' ? signatureExerciseIds.slice(0, 3) : [];
+  style === 'strength' ? signatureExerciseIds.slice(0, PRACTISED_LIFTS) : [];
 
 /** The week is a circle: Saturday touches Sunday. */
 export const areAdjacent = (a: number, b: number): boolean =>

@@ -1,4 +1,5 @@
 import type { Catalogue } from '@/domain/catalogue/types';
+import { unique } from '@/domain/common/lists';
 import { TRAINING_DAYS } from '@/domain/training/profile';
 import { exerciseIdsOf } from '@/domain/training/sessions';
 import type { PlanDay } from '@/domain/training/types';
@@ -12,7 +13,7 @@ import { newDraft } from './new-draft';
 import { isLight, notesFor, reasonsFor, refusalNote } from './notes';
 import { admitReopened } from './reopen';
 import { refine, sketch } from './search';
-import { shortlist, type Rated } from './shortlist';
+import { rate, shortlist, type Rated } from './shortlist';
 import { assignThemes } from './split';
 import { setTargets, yieldOf } from './targets';
 import type { Design, DesignRequest } from './types';
@@ -75,8 +76,12 @@ export function designWeek(request: DesignRequest, catalogue: Catalogue): Design
   if (brief.allowed.length < FEWEST_ALLOWED) return refusal();
 
   const { keep = [] } = request;
-  const fresh = freshDraft(brief, shortlist(brief));
-  const mended = keep.length > 0 && mendedDraft(fresh, shortlist(brief, exerciseIdsOf(keep)), keep);
+  const rated = rate(brief);
+  const listed = shortlist(rated, brief);
+  const keptIds = exerciseIdsOf(keep);
+  const kept = rated.filter(({ exercise }) => keptIds.includes(exercise.id));
+  const fresh = freshDraft(brief, listed);
+  const mended = keep.length > 0 && mendedDraft(fresh, unique([...listed, ...kept]), keep);
   const isAWeek = (draft: Draft) =>
     draft.days.filter((day) => day.placements.length > 0).length >= TRAINING_DAYS.min;
   const draft = mended && isAWeek(mended) ? mended : fresh;

@@ -42,6 +42,7 @@ export interface Option extends Prescription {
   exercise: Exercise;
   kind: PatternKind;
   region: Region | null;
+  regionBit: number;
   merit: number;
   /** Higher comes earlier in a session. */
   priority: number;
@@ -52,10 +53,14 @@ export interface Option extends Prescription {
   uses: Uses;
   pattern: Uses;
   family: Uses | null;
-  /** What each number of week-2 sets is worth, up to the most that it may have. */
+  /** The most sets that it may have in week 2, and what each number loses. */
+  mostSets: number;
   setWorth: readonly number[];
+  /** Points lost for each squared set, over all its muscles. */
+  stiffness: number;
   balance: 'press' | 'pull' | null;
   isLoadedCompound: boolean;
+  isLower: boolean;
   isPractised: boolean;
   isBarbellHinge: boolean;
   loadsSpine: boolean;
@@ -76,7 +81,12 @@ export interface Placement {
 export interface DraftDay {
   weekday: number;
   neighbours: DraftDay[];
-  theme: readonly Region[];
+  /** The regions that the day leaves to others, as bits. */
+  offTheme: number;
+  /** Kept easy on purpose: two sets of small exercises. */
+  isLight: boolean;
+  /** The push-week time that it aims for. */
+  wantedSeconds: number;
   /** Whether the search may add to it. */
   isOpen: boolean;
   placements: Placement[];
@@ -97,17 +107,17 @@ export interface Draft {
   days: DraftDay[];
   tallies: MuscleTally[];
   top: MuscleTally;
-  /** The push-week time that each day aims for. */
-  daySeconds: number;
   /** The least time that any exercise needs. */
   shortestSlot: number;
+  /** Points for each second put to use. */
+  secondWorth: number;
   topMuscleDays: number;
   /** Week-2 sets. */
   press: number;
   pull: number;
   /** The sum of the gains of all placements. */
   score: number;
-  /** Changes weighed so far. */
+  /** Work done so far, in options weighed. */
   effort: number;
 }
 
@@ -152,7 +162,7 @@ export function budgetRoom({ brief }: Draft, day: DraftDay, option: Option): num
 
 /** The push-week sets that leave the muscles able to recover, within the day and before the next. */
 export function recoveryRoom(day: DraftDay, option: Option): number {
-  let room = SET_LIMITS.most;
+  let room = day.isLight ? LIGHT_DOSE : SET_LIMITS.most;
   for (const { direct, needsSpacing } of option.direct) {
     const hardNextDoor =
       needsSpacing &&

@@ -12,9 +12,9 @@ const FOCUS_PLACES = 3;
 /** A muscle with half its share, or less, gets at most this much of its sets. */
 const MINOR_TO_TOP = 0.8;
 /** How far the real shares agree with the goal's. */
-const OVERLAP = 0.76;
+const OVERLAP = 0.755;
 /** The part of the time on offer that the push week uses. */
-const TIME_USE = 0.83;
+const TIME_USE = 0.815;
 
 const priceOf = (shortfall: number, rate: number) =>
   shortfall > 0 ? FLAW.missed + shortfall * rate : 0;
@@ -33,12 +33,12 @@ function shapeFlaws({ tallies, top, brief }: Draft): number {
     if (over > 0 && share * 2 <= top.share) excess += over;
   }
   const focus = ahead < FOCUS_PLACES ? 0 : nearestLead + ahead - FOCUS_PLACES;
-  if (!brief.isUnhindered) return 2 * priceOf(focus, FLAW.perSet);
+  if (!brief.isUnhindered) return priceOf(focus, FLAW.perSet);
 
   let overlap = 0;
   for (const { build, share } of tallies) overlap += build < share * total ? build / total : share;
   return (
-    2 * priceOf(focus, FLAW.perSet) +
+    priceOf(focus, FLAW.perSet) +
     priceOf(excess, FLAW.perSet) +
     priceOf(100 * (OVERLAP - overlap), FLAW.perSharePoint)
   );

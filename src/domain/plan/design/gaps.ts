@@ -4,9 +4,10 @@ import type { Exercise } from '@/domain/catalogue/types';
 import type { Muscle } from '@/domain/catalogue/vocabulary';
 import { sumOf, unique } from '@/domain/common/lists';
 import { listOf } from '@/domain/common/words';
-import { isAllowed, obstacleTo } from '@/domain/safety/filter';
+import { isAllowed } from '@/domain/safety/filter';
+import type { InjuryRule } from '@/domain/training/types';
 
-import { FAMILY_OF_PATTERN, worksDirectly, type Region } from './body-map';
+import { FAMILIES, FAMILY_OF_PATTERN, worksDirectly, type Region } from './body-map';
 import type { Brief } from './brief';
 import { placementsOf, type Draft } from './draft';
 
@@ -16,6 +17,10 @@ import { placementsOf, type Draft } from './draft';
 const EXPECTED_SHARE = 0.08;
 /** It falls short under this much of its share. */
 const SHORT = 0.5;
+/** A muscle with this much of the first muscle's share is one that the goal is about. */
+const LEADING = 0.75;
+/** A muscle has taken over time when it is this far above its share. */
+const SURPLUS = 0.04;
 
 const FAMILY_WORDS: Record<Region, string[]> = {
   knee: ['squats', 'lunges'],
@@ -24,102 +29,129 @@ const FAMILY_WORDS: Record<Region, string[]> = {
   pull: ['rows', 'pull-ups'],
 };
 const PULLING_KIT: Equipment[] = ['pullUpBar', 'barbell', 'band', 'dumbbells', 'kettlebell'];
-const BY_EQUIPMENT = 'With this equipment';
+
+const CAUSES = ['injury', 'equipment', 'time'] as const;
 
 interface Gap {
-  /** Opens a sentence. */
-  cause: string;
-  movements?: string[];
+  cause: (typeof CAUSES)[number];
+  rule?: InjuryRule;
+  family?: Region;
   muscle?: Muscle;
 }
 
 export const musclesText = (muscles: readonly Muscle[]): string =>
   listOf(muscles.map((muscle) => MUSCLE_LABELS[muscle]));
 
-/** The injuries that keep out exercises which the person could otherwise do, or null if none does. */
-export function injuryCause(
-  exercises: readonly Exercise[],
-  { request: { limits } }: Brief,
-): string | null {
-  const unhurt = { ...limits, injuries: [] };
-  const possible =
-    limits.injuries.length > 0 ? exercises.filter((exercise) => isAllowed(exercise, unhurt)) : [];
-  const areas = unique(
-    possible.flatMap((exercise) => {
-      const obstacle = obstacleTo(exercise, limits);
-      return obstacle?.kind === 'injury' ? obstacle.rule.area : [];
-    }),
-  );
-  if (areas.length === 0) return null;
-  const parts = areas.flatMap((area) => (area === 'other' ? [] : AREA_LABELS[area]));
-  return parts.length > 0 ? `To protect your ${listOf(parts)}` : 'With the movements you avoid';
+/** The rule that keeps out most of those exercises that the person could otherwise do, if any does. */
+export function mainObstacle(exercises: readonly Exercise[], brief: Brief): InjuryRule | undefined {
+  const { limits } = brief.request;
+  if (limits.injuries.length === 0) return undefined;
+  const under = (injuries: InjuryRule[]) => {
+    const only = { ...limits, injuries };
+    return exercises.filter((exercise) => isAllowed(exercise, only)).length;
+  };
+  const [worst] = limits.injuries
+    .map((rule) => ({ rule, left: under([rule]) }))
+    .sort((a, b) => a.left - b.left);
+  return worst && worst.left < under([]) ? worst.rule : undefined;
+}
+
+/** Opens a sentence on what these rules keep out. */
+export function protecting(rules: readonly InjuryRule[]): string {
+  const parts = unique(rules.flatMap(({ area }) => (area === 'other' ? [] : AREA_LABELS[area])));
+  if (parts.length === 0) return 'Without the movements that you avoid';
+  const avoided = rules.some(({ area }) => area === 'other')
+    ? ', and leave out what you avoid'
+    : '';
+  return `To protect your ${listOf(parts)}${avoided}`;
+}
+
+const leadsGoal = (muscle: Muscle, { shareOf, topMuscle }: Brief) =>
+  shareOf(muscle) >= LEADING * shareOf(topMuscle);
+
+function whyRuledOut(wanted: (exercise: Exercise) => boolean, brief: Brief): Gap {
+  const rule = mainObstacle(brief.catalogue.exercises.filter(wanted), brief);
+  return rule ? { cause: 'injury', rule } : { cause: 'equipment' };
 }
 
 function gapsOf(draft: Draft): Gap[] {
   const { brief, tallies } = draft;
   const planned = placementsOf(draft).map(({ option }) => option.exercise);
-  const byTime = `With ${brief.weekdays.length} sessions of ${brief.sessionMinutes} minutes`;
 
-  const families = brief.wantedFamilies.flatMap((region): Gap[] => {
-    const belongs = (exercise: Exercise) => FAMILY_OF_PATTERN[exercise.pattern] === region;
+  const families = brief.wantedFamilies.flatMap((family): Gap[] => {
+    const belongs = (exercise: Exercise) => FAMILY_OF_PATTERN[exercise.pattern] === family;
     if (planned.some(belongs)) return [];
-    const cause = brief.allowed.some(belongs)
-      ? byTime
-      : (injuryCause(brief.catalogue.exercises.filter(belongs), brief) ?? BY_EQUIPMENT);
-    return [{ cause, movements: FAMILY_WORDS[region] }];
+    if (brief.allowed.some(belongs)) return [{ cause: 'time', family }];
+    return [{ ...whyRuledOut(belongs, brief), family }];
   });
 
   const total = sumOf(tallies, ({ build }) => build);
   const muscles = tallies.flatMap(({ muscle, share, build }): Gap[] => {
     if (share < EXPECTED_SHARE) return [];
     const works = (exercise: Exercise) => worksDirectly(exercise, muscle);
-    const isServed = planned.some(works) || (build > 0 && muscle !== brief.topMuscle);
-    if (isServed && build >= Math.min(SHORT * share * total, SHORT * brief.ceiling)) return [];
-    const good = brief.allowed.filter((exercise) => exercise.tier < 3 && works(exercise));
-    const staples = brief.catalogue.exercises.filter(
-      (exercise) => exercise.tier < 3 && works(exercise),
+    const hasEnough = build >= SHORT * Math.min(share * total, brief.ceiling);
+    if (hasEnough && (muscle !== brief.topMuscle || planned.some(works))) return [];
+
+    const lostFamily = families.find(
+      ({ family }) => family && FAMILIES[family].muscles.includes(muscle),
     );
-    return [
-      { cause: injuryCause(staples, brief) ?? (good.length < 2 ? BY_EQUIPMENT : byTime), muscle },
-    ];
+    if (lostFamily) return [{ cause: lostFamily.cause, rule: lostFamily.rule, muscle }];
+    const isGood = (exercise: Exercise) => exercise.tier < 3 && works(exercise);
+    const leads = leadsGoal(muscle, brief);
+    if (brief.allowed.filter(isGood).length < (leads ? 3 : 1))
+      return [{ ...whyRuledOut(isGood, brief), muscle }];
+    // Work as a helper is enough for a lesser muscle that only lost out to others.
+    return build === 0 || leads ? [{ cause: 'time', muscle }] : [];
   });
   return [...families, ...muscles];
 }
 
-function sentence(cause: string, gaps: readonly Gap[], { request }: Brief): string {
-  const movements = gaps.flatMap((gap) => gap.movements ?? []);
-  const muscles = gaps.flatMap((gap) => gap.muscle ?? []);
-  const shortfall = `less work for your ${musclesText(muscles)} than this goal asks for`;
-  if (movements.length === 0) return `${cause}, there is ${shortfall}.`;
-  const lacksPullingKit =
-    cause === BY_EQUIPMENT &&
-    movements.join() === FAMILY_WORDS.pull.join() &&
-    !PULLING_KIT.some((item) => request.limits.equipment.includes(item));
-  const lack = lacksPullingKit
+function sentence(cause: Gap['cause'], gaps: readonly Gap[], brief: Brief): string {
+  const opening = {
+    injury: protecting(gaps.flatMap(({ rule }) => rule ?? [])),
+    equipment: 'With this equipment',
+    time: `In ${brief.weekdays.length} sessions of ${brief.sessionMinutes} minutes`,
+  }[cause];
+  const families = gaps.flatMap(({ family }) => family ?? []);
+  const muscles = gaps.flatMap(({ muscle }) => muscle ?? []);
+  const less = `less work for your ${musclesText(muscles)}`;
+  if (families.length === 0) return `${opening}, there is ${less} than this goal asks for.`;
+
+  const { equipment } = brief.request.limits;
+  const lacksOnlyPullingKit =
+    cause === 'equipment' &&
+    families.join() === 'pull' &&
+    !PULLING_KIT.some((item) => equipment.includes(item));
+  const lack = lacksOnlyPullingKit
     ? 'Without a bar, band or weights there is little pulling'
-    : `${cause}, there are no ${listOf(movements, 'or')}`;
-  return muscles.length > 0 ? `${lack}, and ${shortfall}.` : `${lack}.`;
+    : `${opening}, there are no ${listOf(
+        families.flatMap((family) => FAMILY_WORDS[family]),
+        'or',
+      )}`;
+  return muscles.length > 0 ? `${lack}, and ${less}.` : `${lack}.`;
 }
 
 /** One sentence for each cause, and where the time of ruled-out work went. */
 export function gapNotes(draft: Draft): string[] {
+  const { brief, tallies } = draft;
   const gaps = gapsOf(draft);
-  const notes = unique(gaps.map(({ cause }) => cause)).map((cause) =>
-    sentence(
-      cause,
-      gaps.filter((gap) => gap.cause === cause),
-      draft.brief,
-    ),
+  const notes = CAUSES.flatMap((cause) => {
+    const own = gaps.filter((gap) => gap.cause === cause);
+    return own.length > 0 ? sentence(cause, own, brief) : [];
+  });
+  const losesGoalMuscle = gaps.some(
+    ({ cause, muscle }) => cause === 'injury' && muscle && leadsGoal(muscle, brief),
   );
-  if (!gaps.some(({ muscle }) => muscle && draft.brief.shareOf(muscle) * 1.5 > draft.top.share))
-    return notes;
+  if (!losesGoalMuscle) return notes;
 
-  const total = sumOf(draft.tallies, ({ build }) => build);
-  const gainers = draft.tallies
+  const total = sumOf(tallies, ({ build }) => build);
+  const gainers = tallies
     .map(({ muscle, build, share }) => ({ muscle, surplus: build / total - share }))
-    .filter(({ surplus }) => surplus > 0.05)
+    .filter(({ surplus }) => surplus > SURPLUS)
     .sort((a, b) => b.surplus - a.surplus)
     .slice(0, 3)
     .map(({ muscle }) => muscle);
-  return gainers.length > 0 ? [...notes, `That time goes to your ${musclesText(gainers)}.`] : notes;
+  return gainers.length > 1
+    ? [...notes, `More of the time goes to your ${musclesText(gainers)}.`]
+    : notes;
 }

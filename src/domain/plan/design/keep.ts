@@ -1,7 +1,7 @@
 import { sumOf, unique } from '@/domain/common/lists';
 import type { PlanDay, Slot } from '@/domain/training/types';
 
-import { REGIONS, regionOf } from './body-map';
+import { bitsOf, regionOf } from './body-map';
 import {
   admits,
   budgetRoom,
@@ -56,7 +56,7 @@ function findHomes(draft: Draft, keep: readonly PlanDay[]): Map<DraftDay, PlanDa
   for (const day of draft.days) {
     const nextDoor = day.neighbours.flatMap(regionsOn);
     const own = regionsOn(day);
-    day.theme = REGIONS.filter((region) => own.includes(region) || !nextDoor.includes(region));
+    day.offTheme = bitsOf(nextDoor) & ~bitsOf(own);
   }
   return homes;
 }

@@ -7,6 +7,7 @@ import type { Placement } from './draft';
 
 /** A part of the body is named from this much of a day's sets. */
 const NOTABLE = 0.22;
+const MUCH = 0.36;
 
 const PART_OF_MUSCLE: Record<Muscle, string> = {
   chest: 'chest',
@@ -43,31 +44,54 @@ const partOf = ({ option }: Placement) => PART_OF_MUSCLE[mainMuscle(option.exerc
 
 function scopeOf(session: readonly Placement[]): string {
   const total = sumOf(session, ({ sets }) => sets);
-  const shareOf = (counts: (placement: Placement) => boolean) =>
-    sumOf(session.filter(counts), ({ sets }) => sets) / total;
-  const works = (...regions: Region[]) =>
-    shareOf(
+  const shareOf = (placements: readonly Placement[]) =>
+    sumOf(placements, ({ sets }) => sets) / total;
+  const half = (...regions: Region[]) => {
+    const work = session.filter(
       ({ option }) => option.kind !== 'trunk' && regions.some((region) => region === option.region),
-    ) >= NOTABLE;
-  const partShare = (part: string) => shareOf((placement) => partOf(placement) === part);
+    );
+    const counts =
+      shareOf(work) >= NOTABLE || work.some(({ option }) => option.kind === 'compound');
+    return counts ? work : [];
+  };
+  const lower = half('knee', 'hip');
+  const upper = half('push', 'pull');
+  const partShare = (part: string) =>
+    shareOf(session.filter((placement) => partOf(placement) === part));
   const parts = unique(session.map(partOf)).sort((a, b) => partShare(b) - partShare(a));
   const two = parts.slice(0, 2);
 
-  if (works('knee', 'hip') && works('push', 'pull') && parts.length > 2) return 'full body';
+  if (parts.length <= 2) return listOf(two);
+  if (lower.length > 0 && upper.length > 0) {
+    const [onlyUpper] = upper.length === 1 && lower.length > 2 ? upper : [];
+    return onlyUpper ? `legs and ${partOf(onlyUpper)}` : 'full body';
+  }
   if (sumOf(two, partShare) >= 1 - NOTABLE) return listOf(two);
-  if (works('knee', 'hip')) return partShare('core') > 0.3 ? 'legs and core' : 'lower body';
-  if (works('push', 'pull')) return partShare('core') > 0.3 ? 'upper body and core' : 'upper body';
+  const hasMuchCore = partShare('core') > MUCH;
+  if (lower.length > 0) return hasMuchCore ? 'legs and core' : 'lower body';
+  if (upper.length > 0) return hasMuchCore ? 'upper body and core' : 'upper body';
   return listOf(two);
 }
 
-const leadsOf = (session: readonly Placement[], count: number) =>
-  listOf(
-    unique(
-      session.map(
-        (placement) => MOVEMENT_WORDS[placement.option.exercise.pattern] ?? partOf(placement),
-      ),
-    ).slice(0, count),
+const movementsOf = (session: readonly Placement[]) =>
+  unique(
+    session.map(
+      (placement) => MOVEMENT_WORDS[placement.option.exercise.pattern] ?? partOf(placement),
+    ),
   );
+
+/** The first movement, with another if that is what tells the day from those alike. */
+function distinction(session: readonly Placement[], alike: readonly DayToName[]): string | null {
+  const [lead, ...later] = movementsOf(session);
+  const sameLead = alike
+    .map((other) => movementsOf(other.session))
+    .filter(([first]) => first === lead);
+  if (sameLead.length === 0) return lead ?? null;
+  const own = later.find((word) => sameLead.every((words) => !words.includes(word)));
+  const hasTwin = sameLead.some((words) => words.slice(1).join() === later.join());
+  const second = own ?? (hasTwin ? undefined : later[0]);
+  return second ? `${lead} and ${second}` : null;
+}
 
 export interface DayToName {
   /** In session order. */
@@ -87,13 +111,10 @@ export function nameDays(days: readonly DayToName[]): string[] {
     if (name !== undefined) return name;
     const scope = scopes[index] ?? '';
     const alike = days.filter((other, at) => at !== index && scopes[at] === scope);
-    const tellsApart = (count: number) =>
-      alike.every((other) => leadsOf(other.session, count) !== leadsOf(session, count));
+    const detail = scope.includes(' and ') ? null : distinction(session, alike);
     const candidates = [
       ...(alike.length === 0 ? [scope] : []),
-      ...(scope.includes(' and ')
-        ? []
-        : [1, 2].filter(tellsApart).map((count) => `${scope}: ${leadsOf(session, count)}`)),
+      ...(detail ? [`${scope}: ${detail}`] : []),
       ...[...'ABCDEFG'].map((letter) => `${scope} ${letter}`),
     ];
     const chosen = candidates.find((candidate) => !taken.includes(candidate)) ?? scope;

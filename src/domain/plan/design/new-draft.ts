@@ -9,6 +9,7 @@ import {
 import { setSeconds } from '@/domain/plan/budget';
 
 import {
+  bitsOf,
   FAMILY_OF_PATTERN,
   isBarbellHinge,
   loadsSpine,
@@ -28,7 +29,7 @@ import {
 } from './draft';
 import { isLoadedCompound, prescriptionFor } from './prescription';
 import type { Rated } from './shortlist';
-import { SETS, WEEK } from './weights';
+import { DAY, SETS, WEEK } from './weights';
 
 interface Counters {
   muscles: Record<Muscle, MuscleTally>;
@@ -68,15 +69,21 @@ function newCounters({ archetype, shareOf, wantedFamilies }: Brief): Counters {
   };
 }
 
-/** Indexed by sets. Beginners and trunk work stop at three. */
+/** What each number of week-2 sets loses, indexed by sets and ending at the most allowed. */
 function setWorthOf(exercise: Exercise, signature: number, brief: Brief): number[] {
+  if (brief.prefersTwoSets) return [0, 0, 0, SETS.crowdingOut];
   const kind = KIND_OF_PATTERN[exercise.pattern];
-  const hasTime = brief.sessionMinutes >= (signature > 0 ? 30 : 45);
-  const thin = SETS.thinCompound + (signature > 0 ? SETS.thinSignature : 0);
-  const two = kind === 'compound' && hasTime ? thin / (brief.experience === 'new' ? 3 : 1) : 0;
-  if (brief.experience === 'new' || kind === 'trunk' || exercise.pattern === 'jump')
-    return [two, two, two, 0];
-  return [two, two, two, 0, signature > 0 && kind === 'compound' ? 0 : SETS.longAccessory];
+  const isNew = brief.experience === 'new';
+  const thin =
+    (kind === 'compound' && brief.sessionMinutes >= 45 ? SETS.thinCompound : 0) +
+    (kind !== 'trunk' && signature > 0 && brief.sessionMinutes >= 30 ? SETS.thinSignature : 0);
+  const two = isNew ? thin / 3 : thin;
+  if (isNew || kind === 'trunk' || exercise.pattern === 'jump' || exercise.tier === 3)
+    return brief.fillsTime ? [0, 0, two, 0, SETS.overlong] : [0, 0, two, 0];
+  const isMainLift = signature > 0 && isLoadedCompound(exercise) && brief.sessionMinutes >= 45;
+  return isMainLift
+    ? [0, 0, two, SETS.shortOfFour * signature, 0]
+    : [0, 0, two, 0, exercise.loadStep > 0 ? SETS.longAccessory : SETS.longUnloaded];
 }
 
 function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters): Option {
@@ -87,20 +94,25 @@ function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters)
     weight,
   }));
   const direct = hits.filter((hit) => hit.weight === 1).map((hit) => hit.tally);
-  const family = FAMILY_OF_PATTERN[exercise.pattern];
+  // With nothing to row or hang from, rear shoulder work is the nearest thing to pulling.
+  const standsInForPull = exercise.pattern === 'rearDelt' && !brief.canPull;
+  const family = standsInForPull ? 'pull' : FAMILY_OF_PATTERN[exercise.pattern];
+  const region = regionOf(exercise);
   const signature = standing(archetype.signatureExerciseIds, exercise.id);
   const isPractised = practisedIds(archetype).includes(exercise.id);
-  const [, second = 0, ...later] = WEEK.repeat;
   // A heavy pull from the floor is too tiring to be worth seeking twice.
-  const again = isPractised && exercise.pattern !== 'hinge' ? WEEK.practice : second;
+  const keen = isPractised ? WEEK.practice : signature ** 4 * WEEK.signatureAgain;
+  const again = signature > 0 && exercise.pattern !== 'hinge' ? keen : WEEK.again;
   const loaded = isLoadedCompound(exercise);
+  const setWorth = setWorthOf(exercise, signature, brief);
   const service = (direct[0]?.share ?? 0) / brief.shareOf(brief.topMuscle);
   return {
     exercise,
     repRange,
     restSec,
     kind: KIND_OF_PATTERN[exercise.pattern],
-    region: regionOf(exercise),
+    region,
+    regionBit: region ? bitsOf([region]) : 0,
     merit,
     priority:
       2 * service +
@@ -115,11 +127,13 @@ function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters)
     direct,
     uses: {
       count: 0,
-      worth: [WEEK.signature * signature * (isPractised ? 2 : 1), again, ...later, -8, -8],
+      worth: [WEEK.signature * signature * (isPractised ? 2 : 1), again, ...WEEK.overuse],
     },
     pattern: counters.patterns[exercise.pattern],
     family: family ? counters.families[family] : null,
-    setWorth: setWorthOf(exercise, signature, brief),
+    mostSets: setWorth.length - 1,
+    setWorth,
+    stiffness: 0,
     balance:
       family === 'push'
         ? 'press'
@@ -127,6 +141,7 @@ function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters)
           ? 'pull'
           : null,
     isLoadedCompound: loaded,
+    isLower: family === 'knee' || family === 'hip',
     isPractised,
     isBarbellHinge: isBarbellHinge(exercise),
     loadsSpine: loadsSpine(exercise),
@@ -137,7 +152,9 @@ function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters)
 const newDay = (weekday: number): DraftDay => ({
   weekday,
   neighbours: [],
-  theme: REGIONS,
+  offTheme: 0,
+  isLight: false,
+  wantedSeconds: 0,
   isOpen: true,
   placements: [],
   seconds: 0,
@@ -163,8 +180,8 @@ export function newDraft(brief: Brief, candidates: readonly Rated[]): Draft {
     days,
     tallies: Object.values(counters.muscles),
     top: counters.muscles[brief.topMuscle],
-    daySeconds: 0,
     shortestSlot: SET_LIMITS.fewest * Math.min(...options.map((option) => option.seconds)),
+    secondWorth: (brief.fillsTime ? DAY.minute : DAY.spareMinute) / 60,
     topMuscleDays: 0,
     press: 0,
     pull: 0,

@@ -1,16 +1,16 @@
 import { MONDAY_FIRST, weekdayName } from '@/domain/calendar/dates';
 import { sumOf, unique } from '@/domain/common/lists';
-import { capitalise, listOf } from '@/domain/common/words';
+import { listOf } from '@/domain/common/words';
 import { warmUpSeconds } from '@/domain/plan/budget';
 import type { Reason } from '@/domain/training/types';
 
 import { practisedIds, type Brief } from './brief';
 import { placementsOf, SET_LIMITS, type Draft, type DraftDay, type MuscleTally } from './draft';
-import { gapNotes, injuryCause, musclesText } from './gaps';
+import { gapNotes, mainObstacle, musclesText, protecting } from './gaps';
 
 /** Sessions are short when even the push week uses less than this much of their time. */
 const SHORT_USE = 0.75;
-/** With fewer allowed exercises than this, it is the choice that limits a week. */
+/** With fewer good exercises than this, it is the choice that limits a week. */
 const NARROW_CHOICE = 20;
 
 const daysText = (days: readonly DraftDay[]) =>
@@ -18,15 +18,16 @@ const daysText = (days: readonly DraftDay[]) =>
     MONDAY_FIRST.filter((weekday) => days.some((day) => day.weekday === weekday)).map(weekdayName),
   );
 
-/** A day that has time for more, and stops at two sets of everything. */
+/** Light on purpose, or left with two sets of small exercises though it has time for more. */
 export const isLight = (day: DraftDay, { brief }: Draft): boolean =>
   day.placements.length > 0 &&
-  day.seconds < 0.6 * brief.workSeconds &&
+  (day.isLight || (day.compounds === 0 && day.seconds < SHORT_USE * brief.workSeconds)) &&
   day.placements.every(({ sets }) => sets < SET_LIMITS.mainLift);
 
 export function refusalNote(brief: Brief): string {
-  const cause = injuryCause(brief.catalogue.exercises, brief) ?? 'With this equipment';
-  return `${cause}, too few exercises are left to build a safe plan. Add equipment or rule out less, or keep to recovery for now.`;
+  const { injuries } = brief.request.limits;
+  const cause = injuries.length > 0 ? protecting(injuries) : 'With this equipment';
+  return `${cause}, too few exercises are left to build a safe plan. Change your set-up, or keep to recovery for now.`;
 }
 
 function standInNote({ brief }: Draft): string[] {
@@ -37,9 +38,9 @@ function standInNote({ brief }: Draft): string[] {
   const hasKit = missing.every(({ equipment }) =>
     equipment.every((item) => brief.request.limits.equipment.includes(item)),
   );
-  const cause =
-    injuryCause(missing, brief) ??
-    (hasKit ? 'While you are new to training' : 'With this equipment');
+  const rule = mainObstacle(missing, brief);
+  const otherwise = hasKit ? 'While you are new to training' : 'With this equipment';
+  const cause = rule ? protecting([rule]) : otherwise;
   return [
     `${cause}, the plan leaves out the ${listOf(missing.map(({ name }) => name.toLowerCase()))}.`,
   ];
@@ -51,7 +52,7 @@ function timeNotes(draft: Draft): string[] {
   const unused = days.filter((day) => day.placements.length === 0);
   const light = days.filter((day) => isLight(day, draft));
   const limit =
-    brief.allowed.length < NARROW_CHOICE
+    draft.options.filter(({ exercise }) => exercise.tier < 3).length < NARROW_CHOICE
       ? 'few exercises are left to choose from'
       : 'more sets would be more than you can recover from in a week';
   const minutesOf = (day: DraftDay) => (day.seconds + warmUpSeconds(brief.sessionMinutes)) / 60;
@@ -117,7 +118,7 @@ function pushReasons(draft: Draft): Reason[] {
         : `the session has to fit in ${brief.sessionMinutes} minutes`;
       return {
         kind: full ? 'volumeCap' : 'settings',
-        message: `${capitalise(option.exercise.name)} gets no extra set on ${weekdayName(day.weekday)} of the push week: ${cause}.`,
+        message: `${option.exercise.name} gets no extra set on ${weekdayName(day.weekday)} of the push week: ${cause}.`,
         exerciseIds: [option.exercise.id],
       };
     });

@@ -12,6 +12,10 @@ const LIGHT: RepRange = [10, 15];
 /** A loaded compound set of this many reps or fewer needs a long rest. */
 const HEAVY_REPS = 6;
 
+/** The first signature lifts of a goal are trained heavier than the rest: more of them for strength. */
+const LEADING_LIFTS = 2;
+export const PRACTISED_LIFTS = 3;
+
 export const isLoadedCompound = (exercise: Exercise): boolean =>
   KIND_OF_PATTERN[exercise.pattern] === 'compound' && exercise.loadStep > 0;
 
@@ -31,18 +35,22 @@ function wantedWindow(exercise: Exercise, archetype: Archetype, experience: Leve
   if (exercise.loadStep === 0) return [least + 2 * levelsAhead, least + 2 * levelsAhead + 4];
   if (!isLoadedCompound(exercise)) return LIGHT;
 
-  if (!exercise.isBarbell || !archetype.signatureExerciseIds.includes(exercise.id)) return MODERATE;
-  if (archetype.style === 'strength' || archetype.style === 'power')
-    return experience === 'new' ? FIRM : HEAVY;
+  const rank = exercise.isBarbell ? archetype.signatureExerciseIds.indexOf(exercise.id) : -1;
+  if (rank < 0) return MODERATE;
+  if (archetype.style === 'strength')
+    return rank < PRACTISED_LIFTS && experience !== 'new' ? HEAVY : FIRM;
+  if (rank >= LEADING_LIFTS) return MODERATE;
+  if (archetype.style === 'power') return experience === 'new' ? FIRM : HEAVY;
   return archetype.style === 'balanced' && experience === 'experienced' ? FIRM : MODERATE;
 }
 
 function restFor(exercise: Exercise, [low, high]: RepRange, sessionMinutes: number): number {
-  if (KIND_OF_PATTERN[exercise.pattern] !== 'compound') return sessionMinutes >= 60 ? 90 : 60;
+  if (KIND_OF_PATTERN[exercise.pattern] !== 'compound')
+    return sessionMinutes >= 60 ? 90 : sessionMinutes >= 45 ? 75 : 60;
   const loaded = exercise.loadStep > 0;
   if (loaded && low <= HEAVY_REPS) return high <= HEAVY_REPS && sessionMinutes >= 60 ? 180 : 150;
   if (sessionMinutes < 30) return 60;
-  if (!loaded && !exercise.stress.includes('hanging')) return sessionMinutes >= 45 ? 90 : 60;
+  if (!loaded && !exercise.stress.includes('hanging')) return sessionMinutes >= 45 ? 90 : 75;
   return sessionMinutes >= (exercise.isBarbell ? 45 : 60) ? 120 : 90;
 }
 

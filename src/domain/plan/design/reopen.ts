@@ -1,102 +1,43 @@
-import {
-  admits,
-  budgetRoom,
-  placementsOf,
-  recoveryRoom,
-  type Draft,
-  type DraftDay,
-  type Option,
-  type Placement,
-} from './draft';
-import { gainOf, place, remove } from './gain';
-import { attempt } from './search';
+import { placementsOf, type Draft, type DraftDay, type Placement } from './draft';
+import { remove } from './gain';
+import { attempt, forceIn } from './moves';
 import { DISPLACEMENT_MARGIN } from './weights';
 
-const MOST_DISPLACED = 3;
+const isRival = (a: Placement, b: Placement) => a.option.pattern === b.option.pattern;
 
-const sharesMuscle = (a: Option, b: Option) =>
-  a.hits.some((hit) => b.hits.some((other) => other.tally === hit.tally));
-
-/** The exercises that stand in the way of a placement, or null when it fits. */
-function inTheWay(draft: Draft, { day, option, sets }: Placement): Placement[] | null {
-  const { brief } = draft;
-  const pushSets = sets + 1;
-  const all = placementsOf(draft);
-  if (!admits(day, option))
-    return day.placements.filter((other) => other.option.pattern === option.pattern);
-  const full = option.hits.find(
-    ({ tally, weight }) => tally.push + pushSets * weight > brief.ceiling,
-  );
-  if (full)
-    return all.filter((other) => other.option.hits.some(({ tally }) => tally === full.tally));
-  if (budgetRoom(draft, day, option) < pushSets) return day.placements;
-  if (recoveryRoom(day, option) >= pushSets) return null;
-  return all.filter(
-    (other) => [day, ...day.neighbours].includes(other.day) && sharesMuscle(other.option, option),
-  );
-}
-
-/** Takes out the exercises that the week misses least, until the newcomer fits. */
-function displace(draft: Draft, newcomer: Placement): void {
-  const lossOf = (placement: Placement) => {
-    remove(draft, placement);
-    place(draft, newcomer);
-    const loss = gainOf(draft, placement);
-    remove(draft, newcomer);
-    place(draft, placement);
-    return loss;
-  };
-  // A stand-in for the same movement is the natural one to go, even where both would fit.
-  const standIn = newcomer.day.placements.find(
-    ({ option }) => option.pattern === newcomer.option.pattern,
-  );
-  if (standIn && lossOf(standIn) < 0) remove(draft, standIn);
-  for (let gone = 0; gone <= MOST_DISPLACED; gone++) {
-    const blockers = inTheWay(draft, newcomer);
-    if (!blockers) return place(draft, newcomer);
-    const [least] = [...blockers]
-      .map((placement) => ({ placement, loss: lossOf(placement) }))
-      .sort((a, b) => a.loss - b.loss);
-    if (!least) return;
-    remove(draft, least.placement);
-  }
-}
-
-function tryOn(draft: Draft, day: DraftDay, option: Option, sets: number): boolean {
-  if (day.placements.some((other) => other.option === option)) return false;
-  const newcomer: Placement = { option, day, sets, extra: 1 };
+/** Tries an exercise in the place of its stand-in, and failing that beside whatever the day has. */
+function tryOn(draft: Draft, newcomer: Placement): boolean {
+  const { day } = newcomer;
+  if (day.placements.some(({ option }) => option === newcomer.option)) return false;
+  const standIn = day.placements.find((other) => other.kept && isRival(other, newcomer));
   const before = placementsOf(draft);
-  const entered = attempt(
-    draft,
-    () => {
-      displace(draft, newcomer);
-      return day.placements.includes(newcomer);
-    },
-    DISPLACEMENT_MARGIN,
-  );
-  if (entered)
-    for (const old of before) if (!old.day.placements.includes(old)) old.day.isOpen = true;
+  const enters = (replaced?: Placement) => () => {
+    if (replaced) remove(draft, replaced);
+    return forceIn(draft, newcomer, ({ kept }) => kept !== undefined) !== null;
+  };
+  const entered =
+    (standIn && attempt(draft, enters(standIn), DISPLACEMENT_MARGIN)) ||
+    attempt(draft, enters(), DISPLACEMENT_MARGIN);
+  for (const old of before) if (!old.day.placements.includes(old)) old.day.isOpen = true;
   return entered;
 }
 
-/** Lets the newly allowed exercises that a fresh design would use win a place, where clearly better. */
+/** Lets the newly allowed exercises that a fresh design uses win a place, where clearly better. */
 export function admitReopened(draft: Draft, fresh: Draft, reopened: readonly string[]): void {
   const wanted = placementsOf(fresh)
     .filter(({ option }) => reopened.includes(option.exercise.id))
     .sort((a, b) => b.option.priority - a.option.priority);
-  for (const {
-    option: { exercise },
-    sets,
-    day: { weekday },
-  } of wanted) {
-    const option = draft.options.find((candidate) => candidate.exercise === exercise);
+  for (const model of wanted) {
+    const option = draft.options.find(({ exercise }) => exercise === model.option.exercise);
     if (!option) continue;
     const appeal = (day: DraftDay) =>
-      (day.placements.some((other) => other.option.pattern === option.pattern) ? 2 : 0) +
-      (day.weekday === weekday ? 1 : 0) +
-      (option.region && !day.theme.includes(option.region) ? -4 : 0);
+      (day.placements.some((other) => other.kept && other.option.pattern === option.pattern)
+        ? 2
+        : 0) +
+      (day.weekday === model.day.weekday ? 1 : 0) +
+      (option.regionBit & day.offTheme ? -4 : 0);
     [...draft.days]
       .sort((a, b) => appeal(b) - appeal(a))
-      .some((day) => tryOn(draft, day, option, sets));
+      .some((day) => tryOn(draft, { option, day, sets: model.sets, extra: 1 }));
   }
 }

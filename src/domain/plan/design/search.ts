@@ -1,155 +1,57 @@
+import { addBest, addToSketch, rethink } from './choose';
 import {
-  admits,
-  budgetRoom,
   placementsOf,
-  recoveryRoom,
   SET_LIMITS,
-  tally,
   type Draft,
   type DraftDay,
   type Option,
   type Placement,
 } from './draft';
 import { flawsOf } from './flaws';
-import { dayGain, place, remove, setsGain, weekGain } from './gain';
+import { clashOf, dayGain, gainOf, place, remove, weekGain } from './gain';
+import {
+  attempt,
+  dropAndGrow,
+  exchange,
+  forceIn,
+  makeRoom,
+  movable,
+  rebuild,
+  resize,
+  valueOf,
+} from './moves';
 
-/** Repairs stop after this many weighed changes. A count, not a clock, keeps designs repeatable. */
-const REPAIR_EFFORT = 9000;
-/** Checking the week's aims takes about as long as weighing this many changes. */
-const FLAW_EFFORT = 4;
-/** Smaller gains are rounding noise. */
-const WORTHWHILE = 0.01;
-
-interface Choice {
-  placement: Placement | null;
-  value: number;
-}
-
-export const valueOf = (draft: Draft): number => draft.score - flawsOf(draft);
-
-function flawsWith(draft: Draft, placement: Placement): number {
-  draft.effort += FLAW_EFFORT;
-  tally(draft, placement, 1);
-  const flaws = flawsOf(draft);
-  tally(draft, placement, -1);
-  return flaws;
-}
-
-/**
- * Updates `best` if the option does better on this day. With `sketchSets` it tries that number of
- * sets alone and ignores the week's aims, which mean little while the week is half empty.
- */
-function weigh(draft: Draft, day: DraftDay, option: Option, best: Choice, sketchSets?: number) {
-  draft.effort++;
-  const budget = budgetRoom(draft, day, option);
-  if (budget < SET_LIMITS.fewest) return;
-  const most = Math.min(budget, recoveryRoom(day, option) - 1, option.setWorth.length - 1);
-  if (most < SET_LIMITS.fewest || !admits(day, option)) return;
-
-  const base = weekGain(option) + dayGain(draft, day, option);
-  const last = sketchSets ? Math.min(sketchSets, most, budget - 1) : most;
-  for (let sets = sketchSets ? last : SET_LIMITS.fewest; sets <= last; sets++) {
-    if (sets < SET_LIMITS.fewest) return;
-    const extra = sets < budget ? 1 : 0;
-    const gain = base + setsGain(draft, day, option, sets, extra);
-    if (gain <= best.value + WORTHWHILE) continue;
-    const placement: Placement = { option, day, sets, extra };
-    const value = sketchSets ? gain : gain - flawsWith(draft, placement);
-    if (value <= best.value + WORTHWHILE) continue;
-    best.placement = placement;
-    best.value = value;
-  }
-}
-
-const doingNothing = (draft: Draft): Choice => ({ placement: null, value: -flawsOf(draft) });
-
-function commit(draft: Draft, { placement }: Choice): boolean {
-  if (placement) place(draft, placement);
-  return placement !== null;
-}
-
-function addBest(draft: Draft, day: DraftDay): boolean {
-  const best = doingNothing(draft);
-  if (draft.brief.workSeconds - day.seconds < draft.shortestSlot) return false;
-  for (const option of draft.options) weigh(draft, day, option, best);
-  return commit(draft, best);
-}
+/** The search stops after weighing this many options. A count, not a clock, keeps it repeatable. */
+const EFFORT = { usual: 8000, flawed: 11000 };
+/** A sketch gives one compound three sets for each stretch of a day this long. */
+const SECONDS_PER_FULL_LIFT = 700;
+/** An exercise worth this much to the week is tried even where others must make way. */
+const SORELY_MISSED = 0.5;
+const MISSED_TRIED = 4;
 
 const openDays = (draft: Draft) => draft.days.filter((day) => day.isOpen);
+const isPlaced = (placement: Placement) => placement.day.placements.includes(placement);
 
 /** Gives each day one exercise in turn, so that no day takes the best of everything. */
-function inTurns(days: readonly DraftDay[], add: (day: DraftDay) => boolean): void {
-  for (let open = days; open.length > 0;) open = open.filter(add);
+function inTurns(draft: Draft, add: (day: DraftDay) => boolean): void {
+  for (let open = openDays(draft); open.length > 0;) open = open.filter(add);
 }
 
 /** A first, quick filling at usual numbers of sets. */
 export function sketch(draft: Draft): void {
-  const { fewest, mainLift } = SET_LIMITS;
-  const fullLifts = Math.floor(draft.daySeconds / 700);
-  inTurns(openDays(draft), (day) => {
-    const best: Choice = { placement: null, value: 0 };
-    const compoundSets = day.placements.length < fullLifts ? mainLift : fewest;
-    for (const option of draft.options)
-      weigh(draft, day, option, best, option.kind === 'compound' ? compoundSets : fewest);
-    return commit(draft, best);
+  inTurns(draft, (day) => {
+    const isFull =
+      !draft.brief.prefersTwoSets &&
+      day.placements.length + 1 <= day.wantedSeconds / SECONDS_PER_FULL_LIFT;
+    return addToSketch(draft, day, isFull ? SET_LIMITS.mainLift : SET_LIMITS.fewest);
   });
 }
 
-/** Takes an exercise out, and puts in whatever does best: itself, resized or moved, another, or none. */
-function rethink(draft: Draft, placement: Placement, options: readonly Option[]): void {
-  remove(draft, placement);
-  const best = doingNothing(draft);
-  weigh(draft, placement.day, placement.option, best);
-  for (const day of draft.days)
-    if (day !== placement.day && day.isOpen) weigh(draft, day, placement.option, best);
-  for (const option of options)
-    if (option !== placement.option) weigh(draft, placement.day, option, best);
-  commit(draft, best);
-}
-
-const movable = (placements: readonly Placement[]) => placements.filter(({ kept }) => !kept);
-
-/** Makes a change, and takes it back if it fails or unless the week gains by more than `margin`. */
-export function attempt(draft: Draft, change: () => boolean | void, margin = WORTHWHILE): boolean {
-  const before = placementsOf(draft);
-  const value = valueOf(draft);
-  if (change() !== false && valueOf(draft) > value + margin) return true;
-  const after = placementsOf(draft);
-  for (const placement of after) if (!before.includes(placement)) remove(draft, placement);
-  for (const placement of before) if (!after.includes(placement)) place(draft, placement);
-  return false;
-}
-
-function resizeAll(draft: Draft, placements: readonly Placement[]): void {
-  for (const placement of movable(placements)) rethink(draft, placement, []);
-}
-
-/** Cuts a day to its fewest sets to let another exercise in, then gives back what still fits. */
-function makeRoom(draft: Draft, day: DraftDay): void {
-  for (const placement of movable(day.placements)) {
-    remove(draft, placement);
-    place(draft, { ...placement, sets: SET_LIMITS.fewest });
-  }
-  addBest(draft, day);
-  resizeAll(
-    draft,
-    [...day.placements].sort((a, b) => b.option.priority - a.option.priority),
-  );
-}
-
-/** Takes exercises out, lets the others on their days grow or new ones in, and refills. */
-function rebuild(draft: Draft, placements: readonly Placement[]): void {
-  for (const placement of placements) remove(draft, placement);
-  const days = placements.map(({ day }) => day).reverse();
-  inTurns(days, (day) => addBest(draft, day));
-  for (const day of days) resizeAll(draft, day.placements);
-}
-
-function needsRepair(draft: Draft): boolean {
-  const { fewestExercises, wantsMainLift, canFocus } = draft.brief;
+function isFlawed(draft: Draft): boolean {
+  const { fewestExercises, wantsMainLift, wantsFrequency } = draft.brief;
   return (
     flawsOf(draft) > 0 ||
-    (canFocus && draft.topMuscleDays < 2) ||
+    (wantsFrequency && draft.topMuscleDays < 2) ||
     draft.options.some(({ family }) => family?.count === 0 && family.worth.length > 0) ||
     draft.days.some(
       (day) =>
@@ -160,29 +62,122 @@ function needsRepair(draft: Draft): boolean {
   );
 }
 
-/** Larger changes, for a week that single ones left short of an aim. */
-function repair(draft: Draft, days: readonly DraftDay[]): void {
-  for (let step = 0; draft.effort < REPAIR_EFFORT && needsRepair(draft); step++) {
-    const day = days[step];
-    if (day) {
-      attempt(draft, () => makeRoom(draft, day));
-      continue;
-    }
-    const all = movable(placementsOf(draft));
-    // Walks through the pairs in an order that spreads over the week.
-    const first = all[(step * 7) % all.length];
-    const second = all[(step * 7 + 1 + Math.floor(step / 3)) % all.length];
-    if (!first || !second || all.length < 2) return;
-    if (first !== second) attempt(draft, () => rebuild(draft, [first, second]));
+const hasEffortLeft = (draft: Draft) =>
+  draft.effort < EFFORT.usual || (draft.effort < EFFORT.flawed && isFlawed(draft));
+
+/** How well an exercise that is not on a day would sit there. */
+export const fitOn = (draft: Draft, day: DraftDay, option: Option): number =>
+  day.placements.some((other) => other.option === option)
+    ? -Infinity
+    : dayGain(draft, day, option) + clashOf(day, option) / 2 - day.seconds / 1000;
+
+function rethinkAll(draft: Draft): void {
+  for (const placement of movable(placementsOf(draft)).reverse())
+    if (hasEffortLeft(draft)) rethink(draft, placement, draft.options);
+  inTurns(draft, (day) => addBest(draft, day));
+}
+
+/** Forces in what the week misses most: a family, a pattern, a signature lift. */
+function bringInMissed(draft: Draft): void {
+  const { wantsFrequency } = draft.brief;
+  const missOf = (option: Option) =>
+    weekGain(option) + (option.worksTopMuscle && wantsFrequency && draft.topMuscleDays < 2 ? 5 : 0);
+  const missed = draft.options
+    .filter((option) => missOf(option) > SORELY_MISSED)
+    .sort((a, b) => missOf(b) - missOf(a))
+    .filter(
+      (option, index, all) => all.findIndex(({ pattern }) => pattern === option.pattern) === index,
+    )
+    .slice(0, MISSED_TRIED);
+  for (const option of missed) {
+    const days = openDays(draft).sort((a, b) => fitOn(draft, b, option) - fitOn(draft, a, option));
+    const sets =
+      option.kind === 'compound' && draft.brief.wantsMainLift
+        ? SET_LIMITS.mainLift
+        : SET_LIMITS.fewest;
+    const enters = (day: DraftDay) => {
+      const gone = forceIn(draft, { option, day, sets, extra: 1 }, ({ kept }) => !kept);
+      for (const old of gone ?? []) addBest(draft, old.day);
+      if (gone) resize(draft, day.placements);
+      return gone !== null;
+    };
+    for (const day of days.slice(0, 2))
+      if (
+        missOf(option) <= SORELY_MISSED ||
+        !hasEffortLeft(draft) ||
+        attempt(draft, () => enters(day))
+      )
+        break;
   }
 }
 
-/** Improves a sketch on its open days. */
+/** Lets exercises that sit badly on their day trade places with others. */
+function exchangeMisfits(draft: Draft): void {
+  const fitAtHome = (placement: Placement) => {
+    remove(draft, placement);
+    const fit =
+      Math.min(0, dayGain(draft, placement.day, placement.option)) +
+      clashOf(placement.day, placement.option);
+    place(draft, placement);
+    return fit;
+  };
+  for (const a of movable(placementsOf(draft))) {
+    if (!isPlaced(a) || !hasEffortLeft(draft) || fitAtHome(a) > -1) continue;
+    const suits = ({ option }: Placement, day: DraftDay) => !(option.regionBit & day.offTheme);
+    movable(placementsOf(draft))
+      .filter(
+        (b) =>
+          b.day !== a.day &&
+          b.option.pattern !== a.option.pattern &&
+          suits(a, b.day) &&
+          suits(b, a.day),
+      )
+      .some((b) => !hasEffortLeft(draft) || attempt(draft, () => exchange(draft, a, b)));
+  }
+}
+
+/** Tries each day with one exercise more at fewer sets, and with one fewer at more sets. */
+function reshapeDays(draft: Draft): void {
+  const worthOf = (placement: Placement) => {
+    remove(draft, placement);
+    const gain = gainOf(draft, placement);
+    place(draft, placement);
+    return gain;
+  };
+  for (const day of openDays(draft)) {
+    if (!hasEffortLeft(draft)) return;
+    // A day that is too small may be held back by the ceiling, and so by any other day.
+    const isSmall = day.placements.length < draft.brief.fewestExercises;
+    if (attempt(draft, () => makeRoom(draft, day, isSmall ? draft.days : [day]))) continue;
+    const [weakest] = movable(day.placements)
+      .map((placement) => ({ placement, worth: worthOf(placement) }))
+      .sort((a, b) => a.worth - b.worth);
+    if (weakest) attempt(draft, () => dropAndGrow(draft, weakest.placement));
+  }
+}
+
+/** The last resort for a week that still misses an aim: rebuilds pair after pair. */
+function rebuildPairs(draft: Draft): void {
+  for (let step = 0; hasEffortLeft(draft) && isFlawed(draft); step++) {
+    const all = movable(placementsOf(draft));
+    // These strides spread the pairs over the week.
+    const a = all[(step * 7) % all.length];
+    const b = all[(step * 11 + 1 + Math.floor(step / all.length)) % all.length];
+    if (!a || !b || step > 2 * all.length ** 2) return;
+    if (a !== b) attempt(draft, () => rebuild(draft, a, b));
+  }
+}
+
+/** Improves a sketch on its open days, until nothing helps or the effort is spent. */
 export function refine(draft: Draft): void {
-  const days = openDays(draft);
-  for (const placement of movable(placementsOf(draft)).reverse())
-    rethink(draft, placement, draft.options);
-  inTurns(days, (day) => addBest(draft, day));
-  resizeAll(draft, placementsOf(draft));
-  repair(draft, days);
+  rethinkAll(draft);
+  for (let before = -Infinity; valueOf(draft) > before + 1 && hasEffortLeft(draft);) {
+    before = valueOf(draft);
+    bringInMissed(draft);
+    exchangeMisfits(draft);
+    reshapeDays(draft);
+    rethinkAll(draft);
+  }
+  rebuildPairs(draft);
+  resize(draft, placementsOf(draft));
 }

@@ -1,6 +1,7 @@
+import type { Level } from '@/domain/catalogue/vocabulary';
 import { sumOf } from '@/domain/common/lists';
 
-import { REGION_OF_MUSCLE, REGIONS, type Region } from './body-map';
+import { bitsOf, REGION_OF_MUSCLE, REGIONS, type Region } from './body-map';
 import type { Draft, DraftDay } from './draft';
 
 /** One side of each way to split the body, and how much unevenness the split is forgiven. */
@@ -10,6 +11,10 @@ const SPLITS: { side: Region[]; favour: number }[] = [
   { side: ['pull'], favour: 0.05 },
   { side: ['knee', 'push'], favour: 0 },
 ];
+
+/** With more training days than this, and time to spare, every third day running is light. */
+const HARD_DAYS: Record<Level, number> = { new: 4, some: 5, experienced: 6 };
+const SPARE_BELOW = 0.75;
 
 /** The place of a day in its run of consecutive days, from 0. */
 function placeInRun(day: DraftDay): number {
@@ -31,7 +36,17 @@ export function assignThemes(draft: Draft): void {
     evenness(split) > evenness(best) ? split : best,
   );
   const rest = REGIONS.filter((region) => !side.includes(region));
-  const [first, second] = workIn(side) >= workIn(rest) ? [side, rest] : [rest, side];
-  for (const day of draft.days)
-    if (day.neighbours.length > 0) day.theme = placeInRun(day) % 2 === 0 ? first : second;
+  // The half that holds the goal gets the odd day out.
+  const leads = side.some((region) => region === REGION_OF_MUSCLE[draft.top.muscle]) ? 0.15 : -0.15;
+  const [first, second] = workIn(side) / total + leads >= 0.5 ? [side, rest] : [rest, side];
+  const { experience, fillsTime, workSeconds } = draft.brief;
+  const hasTimeToSpare =
+    !fillsTime && draft.days.every((day) => day.wantedSeconds < SPARE_BELOW * workSeconds);
+  const hasLightDays = hasTimeToSpare && draft.days.length > HARD_DAYS[experience];
+  const cycle = hasLightDays ? [first, second, null] : [first, second];
+  for (const day of draft.days) {
+    const theme = cycle[placeInRun(day) % cycle.length];
+    day.isLight = !theme;
+    if (theme && day.neighbours.length > 0) day.offTheme = bitsOf(theme === first ? second : first);
+  }
 }

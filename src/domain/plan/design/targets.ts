@@ -1,7 +1,7 @@
 import type { Level, Muscle } from '@/domain/catalogue/vocabulary';
 import { sumOf } from '@/domain/common/lists';
 
-import type { Draft, MuscleTally } from './draft';
+import type { Draft, DraftDay, MuscleTally } from './draft';
 import { MERIT, WEEK } from './weights';
 
 /** Week 2 as a part of the push week, at three sets to its four. */
@@ -28,6 +28,10 @@ const BIG_MUSCLES: readonly Muscle[] = [
   'abs',
 ];
 const SPARE_SHARE = 0.01;
+/** What each of them takes over of the share that is ruled out. */
+const INHERITED = 0.1;
+/** A light day's length, as a part of the other days'. */
+const LIGHT_DAY = 0.6;
 /** Keeps a muscle with a tiny target from outweighing the others. */
 const SLACK_SETS = 2;
 
@@ -65,12 +69,15 @@ export function setTargets(draft: Draft, setsPerSecond: number): void {
     offered,
     Math.max(forTheGoal, forRealSessions, brief.worthwhileSeconds * PACKING),
   );
-  draft.daySeconds = seconds / days.length;
+  const partOf = (day: DraftDay) => (day.isLight ? LIGHT_DAY : 1);
+  for (const day of days) day.wantedSeconds = (seconds * partOf(day)) / sumOf(days, partOf);
 
+  const ruledOut = sumOf(draft.tallies, (tally) => (reachable.has(tally) ? 0 : tally.share));
+  const spare = SPARE_SHARE + ruledOut * INHERITED;
   shareOut(
     seconds * setsPerSecond,
     draft.tallies.map((tally) => {
-      const claim = Math.max(tally.share, BIG_MUSCLES.includes(tally.muscle) ? SPARE_SHARE : 0);
+      const claim = Math.max(tally.share, BIG_MUSCLES.includes(tally.muscle) ? spare : 0);
       if (!reachable.has(tally))
         return { tally, claim: claim * HELPER_ONLY, most: most * HELPER_ONLY };
       return { tally, claim, most: tally.share * 2 <= top.share ? most * MINOR_TO_TOP : most };
@@ -78,4 +85,6 @@ export function setTargets(draft: Draft, setsPerSecond: number): void {
   );
   for (const tally of draft.tallies)
     tally.stiffness = (tally === top ? WEEK.topMuscle : 1) / (tally.target + SLACK_SETS);
+  for (const option of draft.options)
+    option.stiffness = sumOf(option.hits, ({ tally, weight }) => tally.stiffness * weight * weight);
 }

@@ -3,20 +3,40 @@
 
 /** An exercise on its own. */
 export const MERIT = {
-  tier: { 1: 0, 2: -1.2, 3: -3.5 },
+  tier: { 1: 0, 2: -1.2, 3: -5 },
   loadedCompound: 0.5,
   /** Past the beginner stage a bar can be loaded furthest. */
   barbell: 0.3,
   /** Two movements in one, such as a thruster, load neither well. */
   combination: -0.8,
   /** Bodyweight or a band, where the same pattern can be done with weights. */
-  standIn: -4,
+  standIn: -4.5,
+  /** The same, where only a kindred pattern can. */
+  partStandIn: -3,
   /** For each level that the person is past an unloaded exercise; more when a harder one is open. */
   easy: -0.4,
-  tooEasy: -1.3,
+  tooEasy: -1.8,
+  /** The first rung of a ladder, meant for those who cannot do the next. */
+  fallback: -1,
+  /** A hold in the place of a lift. */
+  hold: -2.5,
+  /** Hanging from a bar is a hard start where a weight can be turned down instead. */
+  tooHard: -2,
+  /** The floor version where there is a bench, or a kettlebell where there are dumbbells. */
+  makeshift: -1.4,
+  /** One side at a time takes longer for the same work. */
+  perSide: -1.1,
+  /** More again in the shortest sessions. */
+  perSideWhenShort: -2,
+  /** Aimed straight at the muscle that a specialised goal is about. */
+  speciality: 1.3,
   /** A pattern that the goal does not list. */
   otherPattern: -0.5,
-  minorIsolation: -2.5,
+  otherAccessory: -1.8,
+  /** A compound for a muscle that the goal does not name. */
+  offGoal: -1.5,
+  otherIsolation: -1.5,
+  minorIsolation: -5,
   filler: -8,
   outgrown: -12,
   nextStep: 3,
@@ -29,21 +49,24 @@ export const WEEK = {
   /** Each exercise has a price, so that fewer are done properly. */
   exercise: -1,
   /** The first knee, hip, push or pull lift, where the goal wants the family; then the second. */
-  family: [14, 1],
+  family: [14, 1.5],
   /** The first exercise of the goal's first pattern; later patterns get down to half of it. */
   preferredPattern: 3,
   /** The goal's first signature lift; later ones get down to half of it. */
-  signature: 5,
+  signature: 5.5,
   /** The second day of a lift that a strength goal practises. */
   practice: 6,
-  /** The second, third and later day of one exercise. */
-  repeat: [0, -1, -3.5, -6],
+  /** The second day of any other signature lift, and of any other exercise. */
+  signatureAgain: 2.5,
+  again: -0.5,
+  /** The third and later days of one exercise. */
+  overuse: [-3.5, -6, -8, -8],
   /** The second day of the goal's first muscle. */
   frequency: 10,
   /** How much more it matters that this muscle is on target. */
   topMuscle: 1.5,
   /** An exercise that keeps its sets in the push week. */
-  noPushSet: -7,
+  noPushSet: -10,
 };
 
 /** An exercise among the others of its day. */
@@ -58,28 +81,41 @@ export const DAY = {
   noMainLift: -9,
   /** A strength goal opens the day with one of its lifts. */
   opensWithPractice: 5,
-  offTheme: -3,
-  sameFamily: -0.8,
-  samePattern: -1.5,
+  offTheme: -6,
+  /** On a day for the whole body, two lifts for the same half of it. */
+  sameHalf: -0.4,
+  secondTrunk: -1.5,
+  sameFamily: -1.2,
+  samePattern: -2.5,
+  /** A loaded compound on a light day. */
+  heavyOnLightDay: -6,
   nearDuplicate: -9,
   /** A barbell squat or hinge on the day next to another. */
   spineTwice: -35,
-  /** Each minute used, up to the day's part of the week's work. */
+  /** Each minute used, up to the day's part of the week's work; less where time is plentiful. */
   minute: 0.35,
+  spareMinute: 0.2,
 };
 
 /** The number of sets in week 2. */
 export const SETS = {
   /** A compound lift at two sets, where there is time for more. */
   thinCompound: -1.5,
-  /** More again when it is a signature lift. */
+  /** A signature exercise at two sets, on top of that. */
   thinSignature: -3,
+  /** Three sets of a signature lift, which is worth four. */
+  shortOfFour: -0.7,
+  /** A third set where two are preferred. */
+  crowdingOut: -4.5,
   /** Four sets of anything but a main lift. */
   longAccessory: -1.5,
+  longUnloaded: -2.5,
+  /** Four sets for a beginner, or of trunk work or a last resort: only when little else is left. */
+  overlong: -5,
 };
 
 /** A week that misses one of the aims in `flaws.ts`: a price for missing, and one for how far. */
-export const FLAW = { missed: 4, perSet: 1.5, perMinute: 0.6, perSharePoint: 0.8 };
+export const FLAW = { missed: 7, perSet: 2.5, perMinute: 0.8, perSharePoint: 1.5 };
 
 /** What a newly allowed exercise must add before it takes the place of a kept one. */
 export const DISPLACEMENT_MARGIN = 3;
