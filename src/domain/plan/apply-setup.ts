@@ -7,7 +7,7 @@ import { about, aimText, loadMove } from '@/domain/progression/wording';
 import { isAllowed, obstacleTo } from '@/domain/safety/filter';
 import type { Setup } from '@/domain/training/profile';
 import { withReasons } from '@/domain/training/reasons';
-import { exerciseIdsOf, slotsOf } from '@/domain/training/sessions';
+import { daysAhead, exerciseIdsOf, slotsOf } from '@/domain/training/sessions';
 import type { Context, Profile, Reason, Rule, Training } from '@/domain/training/types';
 import { prescribedLoad } from '@/domain/weight/loadable';
 
@@ -66,7 +66,7 @@ function redesignFor(
 function easeBackIn(training: Training, exerciseId: string, context: Context): Training {
   const lift = training.lifts[exerciseId];
   if (!lift) return training;
-  const slot = slotsOf(training.block.days).find(
+  const slot = slotsOf(daysAhead(training.block)).find(
     (candidate) => candidate.exerciseId === exerciseId,
   );
   const eased = introduce(
@@ -98,7 +98,7 @@ function kitReasons(
   before: Profile,
   catalogue: Catalogue,
 ): Reason[] {
-  return exerciseIdsOf(block.days).flatMap((id) => {
+  return exerciseIdsOf(daysAhead(block)).flatMap((id) => {
     const exercise = catalogue.exercise(id);
     const load = lifts[id]?.working.load ?? null;
     if (load === null) return [];

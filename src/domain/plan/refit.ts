@@ -5,6 +5,7 @@ import { isAllowed } from '@/domain/safety/filter';
 import { layOut } from '@/domain/schedule/lay-out';
 import { withReasons } from '@/domain/training/reasons';
 import {
+  daysAhead,
   designOf,
   exerciseIdsOf,
   isUnfinished,
@@ -108,10 +109,7 @@ export function refit(
 /** Refits the block if its design holds anything that the filter rules out. */
 export const refitIfBlocked: Rule = (training, context) => {
   const { block, profile } = training;
-  const designs = block.weeks
-    .filter((week) => week.sessions.some(isUnfinished))
-    .flatMap((week) => designOf(week, block));
-  const blocked = exerciseIdsOf(designs).some(
+  const blocked = exerciseIdsOf(daysAhead(block)).some(
     (id) => !isAllowed(context.catalogue.exercise(id), profile),
   );
   return blocked

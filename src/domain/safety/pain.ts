@@ -6,7 +6,7 @@ import { settle } from '@/domain/plan/settle';
 import { withLift, withoutRise } from '@/domain/progression/lifts';
 import { about } from '@/domain/progression/wording';
 import { withReasons } from '@/domain/training/reasons';
-import { currentWeek, designOf } from '@/domain/training/sessions';
+import { currentWeek, daysAhead } from '@/domain/training/sessions';
 import type { Context, Profile, Rule, Training } from '@/domain/training/types';
 
 import { isAllowed } from './filter';
@@ -42,11 +42,9 @@ export function pauseAreas(
   }
   const profile = { ...training.profile, injuries };
   const paused = { ...training, profile };
-  const emptiesADay = training.block.weeks
-    .flatMap((week) => designOf(week, training.block))
-    .some(({ slots }) =>
-      slots.every((slot) => !isAllowed(context.catalogue.exercise(slot.exerciseId), profile)),
-    );
+  const emptiesADay = daysAhead(training.block).some(({ slots }) =>
+    slots.every((slot) => !isAllowed(context.catalogue.exercise(slot.exerciseId), profile)),
+  );
   return emptiesADay ? refitIfBlocked(paused, context) : paused;
 }
 

@@ -86,3 +86,11 @@ export const slotsOf = (days: readonly PlanDay[]): Slot[] => days.flatMap((day) 
 
 export const exerciseIdsOf = (days: readonly PlanDay[]): string[] =>
   unique(slotsOf(days).map((slot) => slot.exerciseId));
+
+/** The design days of every week that is not over, special weeks included. */
+export const daysAhead = (block: Block): PlanDay[] =>
+  unique(
+    block.weeks
+      .filter((week) => week.sessions.some(isUnfinished))
+      .flatMap((week) => designOf(week, block)),
+  );

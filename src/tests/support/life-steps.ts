@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { trainingSchema } from '@/data/local/schemas';
 import { catalogue } from '@/data/seed';
