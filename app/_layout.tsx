@@ -3,7 +3,6 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { StorageGate } from '@/components/data';
 import { UpgradeSheet } from '@/components/subscription';
@@ -68,11 +67,11 @@ export default function RootLayout() {
   }, [drawable, stored]);
 
   return (
-    <GestureHandlerRootView style={styles.ground}>
+    <View style={styles.ground}>
       <StorageGate>{drawable && <Routes />}</StorageGate>
       <UpgradeSheet />
       <ToastHost />
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
