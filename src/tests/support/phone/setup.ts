@@ -19,10 +19,12 @@ NativeModules.NotifeeApiModule = mockLockScreen.notifyKitModule;
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
+// expo-router's testing library installs this mock too, so it is the mock that gains the hook.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

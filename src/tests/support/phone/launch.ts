@@ -1,0 +1,50 @@
+// Each launch loads the testing library anew, in mid-test, where it may not add its own hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+let quit = () => {};
+afterEach(() => quit());
+
+/**
+ * Starts the real app from its routes, as after being killed: every module is new, and only
+ * storage and the lock screen are as the last run left them.
+ */
+export async function launchApp(initialUrl = '/') {
+  const now = Date.now();
+  quit();
+  jest.resetModules();
+  const appState = jest.requireActual('./app-state');
+  const library = jest.requireActual('expo-router/testing-library');
+  const { act, fireEvent, renderRouter } = library;
+
+  // Loading the library resets the clock.
+  jest.useFakeTimers({ now });
+  renderRouter('./app', { initialUrl });
+  const { screen } = library;
+  quit = () => {
+    quit = () => {};
+    screen.unmount();
+  };
+
+  /** Lets saves, transitions and the player's double-tap guard run their course. */
+  const settle = async () => {
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  };
+  await settle();
+
+  return {
+    ...appState,
+    screen,
+    settle,
+    /** Presses the control with this name. Earlier tabs stay mounted, so it takes the latest. */
+    async tap(label) {
+      fireEvent.press(screen.getAllByLabelText(label).at(-1));
+      await settle();
+    },
+    async type(label, text) {
+      fireEvent.changeText(screen.getByLabelText(label), text);
+      await settle();
+    },
+    has: (label) => screen.queryByLabelText(label) !== null,
+  };
+}
