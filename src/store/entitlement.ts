@@ -27,7 +27,12 @@ export const useSubscription = <Slice>(select: (state: SubscriptionState) => Sli
 export const useHasAccess = () => useSubscription((state) => isActive(state.access));
 
 export function openUpgrade(feature: PaidFeature) {
-  subscription.store.setState({ upgradeOpen: true, wanted: feature });
+  subscription.store.setState(({ notice }) => ({
+    upgradeOpen: true,
+    wanted: feature,
+    // Only a payment under way still matters: it keeps the user from paying twice.
+    notice: notice === 'pending' || notice === 'boughtUnconfirmed' ? notice : null,
+  }));
   void subscription.loadOffer();
 }
 

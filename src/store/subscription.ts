@@ -41,15 +41,22 @@ const INITIAL: SubscriptionState = {
 };
 const CLOCK_READING_EVERY_MS = 60 * 60 * 1000;
 
+function noticeAfter(verdict: Verdict | null, whenUnavailable: Notice): Notice | null {
+  if (verdict?.kind === 'refused') return 'refused';
+  if (verdict?.kind === 'unavailable') return whenUnavailable;
+  return verdict && verdict.grant.tier !== 'free' ? null : 'nothingActive';
+}
+
 /** Joins the store, the server and the cached entitlement. None of its promises rejects. */
 export function createSubscription({ shop, record, now, newInstallId }: Dependencies) {
   const store = createStore<SubscriptionState>(() => INITIAL);
   let entitlement: Entitlement | null = null;
   let installId: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let lastCheck: Promise<unknown> = Promise.resolve();
-  let refreshing: Promise<void> | undefined;
-  let wipes = 0;
+  let loaded: Promise<void> | undefined;
+  // Checks and wipes are numbered as they start, so that a slow answer cannot undo a later one.
+  let turns = 0;
+  let latestTaken = 0;
 
   function publish(next: Entitlement) {
     entitlement = next;
@@ -69,49 +76,38 @@ export function createSubscription({ shop, record, now, newInstallId }: Dependen
   }
 
   async function loadCached() {
-    const wipesBefore = wipes;
+    const turn = ++turns;
     const cached = await record.read();
-    if (!cached || wipes !== wipesBefore) return;
+    if (!cached || turn < latestTaken) return;
     installId = cached.installId;
     publish(withClockReading(cached, now()));
   }
 
-  /** Runs one check at a time, so that an older answer never replaces a newer one. */
-  function check(ask: (shop: OpenShop, installId: string) => Promise<Verdict | null>) {
-    const wipesBefore = wipes;
-    const result = lastCheck.then(async () => {
-      if (shop.kind === 'closed') return null;
-      const id = (installId ??= newInstallId());
-      const verdict = await ask(shop, id);
-      if (wipes !== wipesBefore) return null;
-      if (verdict?.kind === 'refused') store.setState({ notice: 'refused' });
-      if (verdict?.kind === 'verified') {
-        store.setState({ notice: null });
-        publish(entitlementFrom(verdict, id));
-        // An unfinished purchase stays listed, so the next refresh tries again.
-        shop.billing.finish(verdict.receipt).catch(() => {});
-      }
-      return verdict;
-    });
-    lastCheck = result.catch(() => {});
-    return result;
+  async function check(ask: (shop: OpenShop, installId: string) => Promise<Verdict | null>) {
+    if (shop.kind === 'closed') return null;
+    const turn = ++turns;
+    await loaded;
+    const id = (installId ??= newInstallId());
+    const verdict = await ask(shop, id);
+    // An unfinished purchase stays listed, so the next refresh tries again.
+    if (verdict?.kind === 'verified') shop.billing.finish(verdict.receipt).catch(() => {});
+    if (turn < latestTaken) return verdict;
+    if (verdict?.kind === 'refused') store.setState({ notice: 'refused' });
+    if (verdict?.kind === 'verified') {
+      latestTaken = turn;
+      store.setState({ notice: null });
+      publish(entitlementFrom(verdict, id));
+    }
+    return verdict;
   }
 
   const verify = (receipt: string) => check((open, id) => open.entitlements.verify(receipt, id));
 
-  function refresh() {
-    refreshing ??= check(async ({ billing, entitlements }, id) => {
+  const refresh = () =>
+    check(async ({ billing, entitlements }, id) => {
       const receipt = (await billing.currentReceipt().catch(() => null)) ?? entitlement?.receipt;
       return receipt ? entitlements.verify(receipt, id) : null;
-    }).then(() => (refreshing = undefined));
-    return refreshing;
-  }
-
-  function noticeAfter(verdict: Verdict | null, whenUnavailable: Notice): Notice | null {
-    if (verdict?.kind === 'refused') return 'refused';
-    if (verdict?.kind === 'unavailable') return whenUnavailable;
-    return verdict && verdict.grant.tier !== 'free' ? null : 'nothingActive';
-  }
+    });
 
   async function restorePurchase() {
     const verdict = await check(({ entitlements }, id) => entitlements.restore(id));
@@ -138,10 +134,8 @@ export function createSubscription({ shop, record, now, newInstallId }: Dependen
     action: (shop: OpenShop) => Promise<Notice | null>,
   ) {
     if (shop.kind === 'closed' || store.getState().busy) return false;
-    const wipesBefore = wipes;
     store.setState({ busy, notice: null });
     const notice = await action(shop).catch((): Notice => 'storeUnreachable');
-    if (wipes !== wipesBefore) return false;
     store.setState(notice ? { busy: null, notice } : { busy: null });
     return !notice && isActive(store.getState().access);
   }
@@ -166,7 +160,7 @@ export function createSubscription({ shop, record, now, newInstallId }: Dependen
 
     /** Shows the cached entitlement, then refreshes it. Returns a way to stop watching. */
     start() {
-      lastCheck = lastCheck.then(loadCached);
+      loaded = loadCached();
       const stopListening = shop.kind === 'open' ? shop.billing.onPurchase(verify) : undefined;
       void refresh();
       return () => {
@@ -176,7 +170,7 @@ export function createSubscription({ shop, record, now, newInstallId }: Dependen
     },
 
     forget() {
-      wipes += 1;
+      latestTaken = ++turns;
       entitlement = null;
       installId = undefined;
       clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Notice } from '@/components/ui';
+import { Notice, Txt } from '@/components/ui';
 import { NOTICES } from '@/domain/entitlement/wording';
 import { useSubscription } from '@/store/entitlement';
 
@@ -11,5 +11,12 @@ export function PurchaseNotice() {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
-  return text ? <Notice role="status" tint="caution" text={text} /> : null;
+  if (!text) return null;
+  return (
+    <Notice role="status" tint="caution">
+      <Txt variant="small" maxFontSizeMultiplier={1.3}>
+        {text}
+      </Txt>
+    </Notice>
+  );
 }

@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
 import { AppState, Linking, StyleSheet, View } from 'react-native';
 
-import { Button, Icon, IconTile, Notice, Sheet, Txt } from '@/components/ui';
+import { Badge, Button, Divider, Notice, Sheet, Txt } from '@/components/ui';
 import { PRIVACY_URL, TERMS_URL } from '@/config/subscription';
+import { describeAccess, TEST_STORE } from '@/domain/entitlement/wording';
 import { closeUpgrade, shop, subscription, useSubscription } from '@/store/entitlement';
-import { space } from '@/theme';
 
 import { Checkout } from './Checkout';
-import { FEATURES } from './features';
+import { FeatureList } from './FeatureList';
 import { PurchaseNotice } from './PurchaseNotice';
 import { RestorePurchaseButton } from './RestorePurchaseButton';
 
 const LEGAL_LINKS = [
   { title: 'Terms of use', url: TERMS_URL },
   { title: 'Privacy policy', url: PRIVACY_URL },
-];
+].flatMap(({ title, url }) => (url ? [{ title, url }] : []));
 
 function watchSubscription() {
   const stop = subscription.start();
@@ -32,62 +32,35 @@ function watchSubscription() {
 export function UpgradeSheet() {
   useEffect(() => watchSubscription(), []);
   const visible = useSubscription((state) => state.upgradeOpen);
-  const feature = useSubscription((state) => state.wanted);
-  const unconfirmed = useSubscription((state) => state.access.kind === 'unconfirmed');
-  const wanted = FEATURES[feature];
+  const wanted = useSubscription((state) => state.wanted);
+  const access = useSubscription((state) => state.access);
+
+  const footer =
+    shop.kind === 'closed' ? (
+      <Notice text={shop.reason} />
+    ) : (
+      <>
+        <Divider />
+        <PurchaseNotice />
+        <Checkout />
+        <View style={styles.links}>
+          <RestorePurchaseButton kind="quiet" />
+          <Button title="Not now" kind="quiet" onPress={closeUpgrade} />
+        </View>
+      </>
+    );
 
   return (
-    <Sheet
-      visible={visible}
-      onClose={closeUpgrade}
-      title="Upgrade"
-      footer={
-        shop.kind === 'closed' ? (
-          <Notice text={shop.reason} />
-        ) : (
-          <>
-            <Checkout />
-            <View style={styles.links}>
-              <RestorePurchaseButton kind="quiet" />
-              <Button title="Not now" kind="quiet" onPress={closeUpgrade} />
-            </View>
-          </>
-        )
-      }
-    >
-      <PurchaseNotice />
-      {unconfirmed && (
-        <Notice text="We could not confirm your subscription lately. Go online, then restore your purchase." />
-      )}
-      {shop.kind === 'open' && shop.moveTo && (
-        <Notice icon="flask-outline" text="This is a test store. Nothing is charged." />
-      )}
-      <View style={styles.line}>
-        <IconTile name={wanted.icon} size={48} />
-        <View style={styles.words}>
-          <Txt variant="strong">{wanted.title}</Txt>
-          <Txt variant="small" tone="muted">
-            {wanted.detail}
-          </Txt>
-        </View>
-      </View>
-      <Txt variant="small" tone="muted">
-        The subscription also includes
-      </Txt>
-      {Object.values(FEATURES)
-        .filter((other) => other !== wanted)
-        .map(({ title }) => (
-          <View key={title} style={styles.line}>
-            <Icon name="checkmark-circle" tone="done" />
-            <Txt style={styles.words}>{title}</Txt>
-          </View>
-        ))}
-      <Txt variant="small" tone="muted">
+    <Sheet visible={visible} onClose={closeUpgrade} title="Upgrade" footer={footer}>
+      {access.kind === 'unconfirmed' && <Notice text={describeAccess(access).detail} />}
+      {shop.kind === 'open' && shop.moveTo && <Badge tint="caution" text={TEST_STORE} />}
+      <FeatureList first={wanted} />
+      <Txt variant="small" tone="muted" centred>
         Your current block, the workout player, recovery and your data stay free.
       </Txt>
-      <View style={styles.links}>
-        {LEGAL_LINKS.map(({ title, url }) =>
-          url ? (
+      {LEGAL_LINKS.length > 0 && (
+        <View style={styles.links}>
+          {LEGAL_LINKS.map(({ title, url }) => (
             <Button
               key={title}
               role="link"
@@ -95,15 +68,13 @@ export function UpgradeSheet() {
               kind="quiet"
               onPress={() => Linking.openURL(url)}
             />
-          ) : null,
-        )}
-      </View>
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

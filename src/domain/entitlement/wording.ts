@@ -16,6 +16,8 @@ export const NOTICES = {
 };
 export type Notice = keyof typeof NOTICES;
 
+export const TEST_STORE = 'Test store. Nothing is charged.';
+
 const dayOf = (instant: string) => dayAndMonth(localDateOf(new Date(instant)));
 
 export function describeAccess(access: Access): { title: string; detail: string } {
@@ -31,8 +33,8 @@ export function describeAccess(access: Access): { title: string; detail: string 
       return { title: 'Subscribed', detail: `This period runs until ${dayOf(access.endsAt)}.` };
     case 'unconfirmed':
       return {
-        title: 'Subscription not confirmed',
-        detail: `It has to be confirmed every ${CACHE_DAYS} days. Go online, then restore your purchase. Your block and your data are still yours to use.`,
+        title: 'Not confirmed lately',
+        detail: `Your subscription has to be confirmed every ${CACHE_DAYS} days. Go online, then restore your purchase. Your block and your data are still yours to use.`,
       };
     case 'lapsed':
       return {
