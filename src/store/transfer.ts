@@ -58,7 +58,9 @@ export async function chooseExport(): Promise<FileReading | null> {
   try {
     const file = await files.choose();
     if (!file) return null;
-    return file.size > MAX_FILE_BYTES ? refused(REFUSALS.tooLarge) : readExport(await file.bytes());
+    const bytes = file.size > MAX_FILE_BYTES ? null : await file.bytes();
+    files.removeCopies();
+    return bytes ? readExport(bytes) : refused(REFUSALS.tooLarge);
   } catch {
     return refused(REFUSALS.unopened);
   }

@@ -27,7 +27,27 @@ export function DeleteSheet({ onClose }: { onClose: () => void }) {
       visible
       onClose={onClose}
       title="Delete all data?"
-      footer={<Button title="Delete everything" kind="danger" busy={task.busy} onPress={confirm} />}
+      // In the footer the field stays in view above the keyboard, however small the phone.
+      footer={
+        <>
+          <TextField
+            label={`Type ${WORD} to confirm`}
+            value={typed}
+            onChangeText={(text) => {
+              setTyped(text);
+              setMistyped(false);
+            }}
+            onSubmitEditing={confirm}
+            error={mistyped ? `Nothing was deleted. Type the word ${WORD} first.` : null}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+          {task.failed && <FieldError message="Some data could not be deleted. Try again." />}
+          <Button title="Delete everything" kind="danger" busy={task.busy} onPress={confirm} />
+        </>
+      }
     >
       <Txt>
         Your plan, workouts, coach messages and settings go from this device for good. Exports that
@@ -37,21 +57,6 @@ export function DeleteSheet({ onClose }: { onClose: () => void }) {
         This does not cancel a subscription. Do that in the App Store or Google Play, or keep it and
         restore the purchase later.
       </Txt>
-      <TextField
-        label={`Type ${WORD} to confirm`}
-        value={typed}
-        onChangeText={(text) => {
-          setTyped(text);
-          setMistyped(false);
-        }}
-        onSubmitEditing={confirm}
-        error={mistyped ? `Nothing was deleted. Type the word ${WORD} first.` : null}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
-      {task.failed && <FieldError message="Some data could not be deleted. Try again." />}
     </Sheet>
   );
 }

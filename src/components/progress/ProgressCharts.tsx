@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Blank, Card, Notice, Segmented } from '@/components/ui';
@@ -35,6 +35,8 @@ interface CardsProps {
 
 function Cards({ digests, since, profile, hasEarlier }: CardsProps) {
   const { lifts, adherence, trainedWeeks } = progressOf(digests, since, useToday());
+  // The last card starts below the fold, so the first frame does not wait for it.
+  const pastFirstFrame = useDeferredValue(true, false);
   if (trainedWeeks.length === 0)
     return (
       <Card>
@@ -50,7 +52,7 @@ function Cards({ digests, since, profile, hasEarlier }: CardsProps) {
     <>
       <StrengthCard lifts={lifts} units={profile.units} />
       <AdherenceCard adherence={adherence} />
-      <SetsCard weeks={trainedWeeks} ceiling={CEILING[profile.experience]} />
+      {pastFirstFrame && <SetsCard weeks={trainedWeeks} ceiling={CEILING[profile.experience]} />}
     </>
   );
 }

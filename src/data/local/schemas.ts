@@ -1,6 +1,5 @@
 import * as z from 'zod/mini';
 
-import { catalogue } from '@/data/seed';
 import { EQUIPMENT } from '@/domain/catalogue/equipment';
 import { AREAS, LEVELS, MUSCLES, PATTERNS } from '@/domain/catalogue/vocabulary';
 import { unique } from '@/domain/common/lists';
@@ -8,38 +7,28 @@ import type { BlockDigest } from '@/domain/progress/digest';
 import { SESSION_MINUTES, TRAINING_DAYS } from '@/domain/training/profile';
 import { findSession, sessionsOf } from '@/domain/training/sessions';
 import type { BlockRecord, Training } from '@/domain/training/types';
-import { MAX_LOAD_KG, TOLERANCE } from '@/domain/weight/units';
+
+import {
+  archetypeId,
+  area,
+  between,
+  count,
+  date,
+  exerciseId,
+  id,
+  instant,
+  kg,
+  load,
+  oneToFive,
+  repRange,
+  reps,
+  seconds,
+  weekIndex,
+  weekday,
+  whole,
+} from './fields';
 
 // The shape of every record, for storage and for export files alike.
-
-const HOUR = 3600;
-
-const between = (low: number, high: number) => z.number().check(z.gte(low), z.lte(high));
-const whole = (low: number, high: number) => z.int().check(z.gte(low), z.lte(high));
-
-function idIn(items: readonly { id: string }[], noun: string) {
-  const known = new Set(items.map((item) => item.id));
-  return z.string().check(z.refine((id) => known.has(id), `names ${noun} that this app lacks`));
-}
-
-const id = z.string().check(z.minLength(1));
-const exerciseId = idIn(catalogue.exercises, 'an exercise');
-const archetypeId = idIn(catalogue.archetypes, 'a goal');
-const date = z.iso.date();
-const instant = z.iso.datetime();
-const weekday = whole(0, 6);
-const weekIndex = z.literal([1, 2, 3, 4]);
-const area = z.enum(AREAS);
-const kg = between(0, MAX_LOAD_KG + TOLERANCE);
-const load = z.nullable(kg);
-const seconds = between(0, 24 * HOUR);
-/** Reps, or the seconds of a hold. */
-const reps = whole(0, HOUR);
-const repRange = z
-  .tuple([reps, reps])
-  .check(z.refine(([low, high]) => low <= high, 'runs backwards'));
-const count = whole(0, 1000);
-const oneToFive = whole(1, 5);
 
 const availability = {
   trainingDays: z.array(weekday).check(

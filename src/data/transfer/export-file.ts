@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { FORMAT_VERSION } from '@/data/local/codec';
+import { instant } from '@/data/local/fields';
 import { blockRecordSchema, messageSchema, trainingSchema } from '@/data/local/schemas';
 import type { UserData } from '@/data/repositories/types';
 import type { Instant } from '@/domain/calendar/dates';
@@ -53,7 +54,7 @@ const headSchema = z.object({ app: z.enum([APP, RAW_APP]), version: z.optional(z
 
 const outlineSchema = z.object({
   version: z.literal(FORMAT_VERSION),
-  exportedAt: z.iso.datetime(),
+  exportedAt: instant,
   training: z.looseObject({}),
   archive: z.array(z.unknown()),
   chat: z.array(z.unknown()),

@@ -24,7 +24,6 @@ export const files: Files = {
   },
 
   async choose() {
-    removeFolder(CHOSEN);
     // Any type: mail and chat apps relabel JSON files, and a filter would grey them out.
     const [asset] = (await getDocumentAsync()).assets ?? [];
     return asset ? new File(asset.uri) : null;

@@ -1,4 +1,6 @@
-import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+
+import * as fc from 'fast-check';
 
 import {
   exportText,
@@ -20,6 +22,10 @@ const text = exportText(file);
 const pretty = JSON.stringify(JSON.parse(text), null, 2);
 const read = (contents) => readExport(Buffer.from(contents));
 
+const MOMENT = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+const inIndia = (moment) =>
+  new Date(Date.parse(moment) + 5.5 * 3_600_000).toISOString().replace('Z', '+05:30');
+
 const sortedKeys = (_, value) =>
   value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
 
@@ -29,6 +35,8 @@ test.each([
   ['reformatted', `\n${pretty}\n\n`],
   ['with Windows line ends', pretty.replace(/\n/g, '\r\n')],
   ['with sorted keys and tabs', JSON.stringify(JSON.parse(text), sortedKeys, '\t')],
+  ['with times in another zone', text.replace(MOMENT, inIndia)],
+  ['with a space in its times', text.replace(MOMENT, (moment) => moment.replace('T', ' '))],
   ['as Windows-1252', Buffer.from(text, 'latin1')],
   ['as UTF-16', Buffer.from(`\ufeff${pretty}`, 'utf16le')],
   ['as big-endian UTF-16', Buffer.from(`\ufeff${pretty}`, 'utf16le').swap16()],
@@ -85,6 +93,7 @@ test.each([
   [(f) => (firstSet(f.training).repRange = [9, 3]), '“repRange” runs backwards'],
   [(f) => (firstSet(f.training).exerciseId = 'constructor'), 'an exercise that this app lacks'],
   [(f) => (firstSession(f.training).date = '2027-02-30'), '“date” has a value that cannot'],
+  [(f) => (f.chat[0].createdAt = '2027-01-11T10:00:00'), '“createdAt” has a value that cannot'],
   [(f) => (f.training.block.archetypeId = 'yoga'), 'a goal that this app lacks'],
   [(f) => f.training.block.weeks.pop(), 'does not have weeks 1 to 4'],
   [(f) => f.training.block.weeks[1].sessions.push(firstSession(f.training)), 'a workout twice'],
@@ -99,4 +108,12 @@ test.each([
   const edited = JSON.parse(text);
   edit(edited);
   expect(read(JSON.stringify(edited)).message).toContain(cause);
+});
+
+// The fixture stands for the files that users already hold. Once released, it never changes.
+test('a format-1 export restores with every field', () => {
+  const contents = readFileSync(`${__dirname}/format-1.json`);
+  const { app, version, ...records } = JSON.parse(contents.toString());
+  expect([app, version]).toEqual(['adaptive-workout-plan', 1]);
+  expect(readExport(contents)).toEqual({ kind: 'valid', file: records });
 });
