@@ -5,6 +5,8 @@ import { urgencyOf } from '@/domain/coach/reply';
 import type { ChatMessage } from '@/store/chat';
 import { colors, radius, space, tints } from '@/theme';
 
+import { ReplyText } from './ReplyText';
+
 const WARNINGS = {
   emergency: { title: 'Get help now', icon: 'warning', tint: tints.accent },
   pain: { title: 'Stop and rest', icon: 'medkit-outline', tint: tints.caution },
@@ -16,6 +18,9 @@ export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>) {
   const warning = urgency && WARNINGS[urgency];
   return (
     <View
+      accessible
+      role="group"
+      aria-label={`${mine ? 'You' : 'Coach'}: ${text}`}
       testID={`${role}-message`}
       style={[
         styles.bubble,
@@ -31,16 +36,14 @@ export function Bubble({ role, text }: Pick<ChatMessage, 'role' | 'text'>) {
           </Txt>
         </View>
       )}
-      <Txt accessibilityLabel={`${mine ? 'You' : 'Coach'}: ${text}`} style={mine && styles.myText}>
-        {text}
-      </Txt>
+      {mine ? <Txt style={styles.myText}>{text}</Txt> : <ReplyText text={text} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bubble: {
-    gap: space.xs,
+    gap: space.sm,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radius.card,

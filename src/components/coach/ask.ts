@@ -1,6 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { coachReply } from '@/domain/coach/reply';
+import { coachReply, urgencyOf } from '@/domain/coach/reply';
 import { contextNow } from '@/services/context';
 import { addMessages, type ChatMessage } from '@/store/chat';
 import { useTrainingStore } from '@/store/training';
@@ -10,14 +10,18 @@ function post(role: ChatMessage['role'], text: string) {
   addMessages({ id: newId(), role, text, createdAt: now });
 }
 
-/** Shows the question at once, which also scrolls the chat to its end, and then the reply. */
+function answer(question: string) {
+  const { training } = useTrainingStore.getState();
+  if (!training) return;
+  const { text } = coachReply(question, training, contextNow());
+  post('coach', text);
+  // Safety advice must not be left behind the keyboard.
+  if (urgencyOf(text)) Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** Shows the question, which also scrolls the chat to its end, and replies once it is drawn. */
 export function ask(question: string) {
   post('user', question.trim());
-  setTimeout(() => {
-    const { training } = useTrainingStore.getState();
-    if (!training) return;
-    const { text } = coachReply(question, training, contextNow());
-    post('coach', text);
-    AccessibilityInfo.announceForAccessibility(text);
-  });
+  requestAnimationFrame(() => setTimeout(() => answer(question)));
 }

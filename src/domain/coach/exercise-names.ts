@@ -15,6 +15,7 @@ const NICKNAMES: Record<string, string> = {
   'bulgarian-split-squat': 'bulgarians',
   'barbell-row': 'barbell bent over row',
   'dumbbell-curl': 'biceps curl',
+  'cable-fly': 'chest fly',
   'cable-pushdown': 'triceps push down',
   'barbell-lying-triceps-extension': 'skull crusher',
   'machine-leg-curl': 'lying|seated leg|hamstring curl',
@@ -61,6 +62,15 @@ export const exerciseBook = lazyFor(({ exercises }: Catalogue) =>
   phrasebook(exercises.flatMap(namesOf)),
 );
 
+const wordsBefore = ({ start }: Found<Naming>, stems: readonly string[]) =>
+  stems.slice(Math.max(0, start - 2), start);
+
+/** The exercise names in a message. Two days "in a row" are none. */
+export const namesIn = (stems: readonly string[], catalogue: Catalogue): Found<Naming>[] =>
+  exerciseBook(catalogue)
+    .scan(stems)
+    .filter((name) => [...wordsBefore(name, stems), stems[name.start]].join(' ') !== 'in a row');
+
 /**
  * The exercise that the first name in a message means. A whole name is taken at its word. A short
  * one, or "my deadlift", means the user's own exercise, or else the staple that they may do.
@@ -71,14 +81,13 @@ export function namedExercise(
   isPlanned: (exercise: Exercise) => boolean,
   isOpen: (exercise: Exercise) => boolean,
 ): Exercise | null {
-  // Two days "in a row" are no exercise.
-  const first = found.find(
-    ({ start }) => stems.slice(start - 2, start + 1).join(' ') !== 'in a row',
-  );
+  // "Dips instead of push-ups" is about push-ups.
+  const first =
+    found.find((name) => wordsBefore(name, stems).join(' ') === 'instead of') ?? found[0];
   if (!first) return null;
   const options = found.filter(({ start }) => start === first.start).map(({ meaning }) => meaning);
   // "Kettlebell" in "kettlebell lunge" picks among the lunges.
-  const before = stems.slice(Math.max(0, first.start - 2), first.start);
+  const before = wordsBefore(first, stems);
   const rank = ({ exercise, whole }: Naming) =>
     16 *
       sumOf(wordsOf(exercise.name), (word) =>

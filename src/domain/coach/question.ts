@@ -7,7 +7,7 @@ import { limitsInSession } from '@/domain/safety/limits';
 import { exerciseIdsOf } from '@/domain/training/sessions';
 import type { Context, Training } from '@/domain/training/types';
 
-import { exerciseBook, namedExercise } from './exercise-names';
+import { exerciseBook, namedExercise, namesIn } from './exercise-names';
 import { intentBooks, intentsIn, type Intent } from './intents';
 import { triage, triageBooks, type Triage } from './triage';
 
@@ -36,7 +36,7 @@ export function readQuestion(text: string, training: Training, context: Context)
   const { workout, profile, block } = training;
   const limits = workout ? limitsInSession(training, workout.sessionId) : profile;
   const stems = coachReader(catalogue)(text);
-  const names = exerciseBook(catalogue).scan(stems);
+  const names = namesIn(stems, catalogue);
   const planned = exerciseIdsOf(block.days);
   return {
     ...triage(stems, names),

@@ -30,7 +30,7 @@ const UNKNOWN = paragraphs(
 );
 
 function painText({ parts }: Question): string {
-  const planAround = 'To have the plan work around it, add it under Injuries in Settings.';
+  const planAround = 'To plan around it, add it to Injuries in Settings.';
   return parts.some(({ area }) => area === 'chest')
     ? paragraphs(EMERGENCY_SIGNS, PAIN_ADVICE, planAround)
     : paragraphs(PAIN_ADVICE, planAround, EMERGENCY_SIGNS);

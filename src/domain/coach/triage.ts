@@ -103,12 +103,13 @@ export function triage(allStems: readonly string[], names: readonly Found<unknow
   const stems = withoutHarmless(allStems, names);
   const stops = stems.flatMap((word, at) => (word === STOP ? at : []));
   const sentences = [-1, ...stops].map((stop, at) => [stop + 1, stops[at]]);
+  const unnamed = blankOut(allStems, names);
   const levels = [[0], ...(stops.length > 0 ? sentences : [])].map((span) =>
     levelOf(stems.slice(...span), allStems.slice(...span)),
   );
   return {
     level: LEVELS.find((level) => levels.includes(level)) ?? 'none',
-    parts: inBodySense(triageBooks().body.scan(stems), stems)
+    parts: inBodySense(triageBooks().body.scan(unnamed), unnamed)
       .filter(isPart)
       .map(({ meaning }) => meaning),
   };

@@ -35,7 +35,7 @@ const HEART = `${CHEST} .. ${SQUEEZE}, ${SQUEEZE}|heavy feeling|sensation? sprea
 const FAINTING = `faint|fainted|fainting|feinted|unconscious|unresponsive|collapsed|blackout|syncope|seizure|convulsing|convulsions,
   pass|passed|passing|black|blacked|blacking|whited|greyed|grayed|conked out, keeled over,
   lost|lose|losing|loss of? consciousness, woke|came up|round|to on the floor|ground, went|fell|dropped .. and woke|came up|round,
-  went|fell down .. sack|bricks, hit the deck, out cold, lights went out, cant|dont remember .. floor|falling|happened, knocked myself|me? out,
+  went|fell down .. sack|bricks, hit the deck, nearly|almost hit the floor|ground, went|gone|going|turned all? grey|gray, out cold, lights went out, cant|dont remember .. floor|falling|happened, knocked myself|me? out,
   everything|vision|room|world .. ${WENT} all? black|dark|white|grey|gray`;
 
 const BREATHING = `${CANT} .. breathe|breathing, cant|couldnt|barely|hardly breath,
@@ -67,7 +67,7 @@ const STROKE = `a|mini stroke, stroke signs|symptoms, slur|slurred|slurring|slur
 
 const NERVES_AND_KIDNEYS = `${NUMB} .. ${SADDLE}, ${SADDLE} .. ${NUMB}, ${NUMB} between my legs, cauda equina,
   lost|lose|losing|loss|no|cant .. control .. bladder|bowel, bladder|bowel control|trouble|problem|issue,
-  cant|couldnt|unable|trouble|difficulty|struggling to? pee|wee|piss|urinate|peeing|urinating,
+  cant|couldnt|unable|trouble|difficulty|struggling|havent|not been? able? to? pee|wee|piss|urinate|peeing|urinating|peed,
   wet|wetting|soiled|peed|pissed myself, incontinent|incontinence, cant feel .. ${SADDLE}|bladder|pee,
   cant|no|lost feel|feeling|sensation .. between my legs, leak|leaking|leaked|dribbling ${URINE}, cant hold my|in ${URINE}|bladder,
   ${URINE} .. ${DARK}, ${DARK} coloured|colored|in? my|the? ${URINE}, rhabdo|rhabdomyolysis,
@@ -108,6 +108,7 @@ export const GRAVE_PAIRS: readonly (readonly [string, string])[] = [
   ['head|skull', 'worst|sudden|suddenly|instantly|blinding|excruciating'],
   [`${NUMB}|needles|sciatica`, `${URINE}|urinate|bladder|bowel|toilet`],
   [URINE, DARK],
+  ['back|spine', 'bladder|bowel|urinate|urine|incontinent'],
   ['chest|heart|heartbeat', 'dizzy|lightheaded|woozy|sweating|sweaty|nauseous|nausea|sick|jaw'],
   ['heart|heartbeat', 'weird|weirdly|funny|strange|strangely|odd|wrong|flipping|jumping|thumping'],
   [

@@ -50,14 +50,14 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
   part('forearms|grip|handshake, hand|finger|wrist strength', ['forearms'], 'wrist'),
   part(
     `abs|abdominals|abdomen|core|obliques|stomach|tummy|tum|belly|midsection|midriff|waist|waistline,
-     trunk|washboard|gut, six|6|eight|8 pack, mid section`,
+     trunk|washboard|gut, six|6|eight|8 pack, mid section, strong|stronger|solid|trim|toned middle`,
     ['abs'],
     'abdomen',
   ),
   part(
     `glutes|gluteus|gluteals|butt|bum|booty|bootie|buttocks|ass|arse|backside|behind|peach|peachy,
      buns|cheeks|derriere|gyat|gyatt|tush|tushy|rump|bbl|dumptruck|caboose|badonkadonk|hips,
-     dump truck, rear end, build|grow|more|bigger a|the|some|that|my? cake, my|bigger|rounder|firmer|perkier|perky|round|firm|toned bottom|rear`,
+     dump truck, rear end, build|grow|more|bigger a|the|some|that|my? cake, cake by|for|please, my|bigger|rounder|firmer|perkier|perky|round|firm|toned|saggy|flat|big|nice|shapely|lifted bottom|rear`,
     ['glutes'],
     'hip',
   ),
@@ -93,7 +93,7 @@ export const BODY_PARTS: readonly Entry<Part>[] = [
   part('joints|tendons|ligaments|bones|nerves', [], null),
 
   complaint('chicken|stick|twig|bird|toothpick legs, cankles', LEGS),
-  complaint('bingo|bat wings|arms, batwings', ['triceps']),
+  complaint('bingo|bat wings|arms, batwings, underarm flab|fat|jiggle?', ['triceps']),
   complaint('noodle|spaghetti|twig|stick arms', ['biceps', 'triceps']),
   complaint('moobs|manboobs, man boobs, bird chest', ['chest']),
   complaint('grip gives|gave|giving out|way|up', ['forearms']),

@@ -34,7 +34,7 @@ export const HURTS: readonly Entry<Hurt | Condition>[] = [
     true,
     `pain|hurt|hurting|hurtin|ache|agony|twinge|twinged|twinging|niggle|injury,
      sprain|fracture|spasm|spasming|cramp|cramping|cramped|numbness|tingle|tingling|tingly,
-     swelling|swells|swelled|inflammation|bruise|bruising|throb|throbbing|discomfort|stings,
+     swelling|swells|swelled|inflammation|bruise|bruising|throb|throbbing|discomfort|uncomfortable|stings,
      tendonitis|tendinitis|tendinopathy|bursitis|arthritis|osteoarthritis|impingement|dislocation,
      surgery|rehab|rehabbing|ouch|ouchie|ow|oww|owie|limp|limping|excruciating|unbearable|stinging,
      pins and needles, killing|murdering me, flare|flares|flared|flaring up, flareup,
@@ -71,7 +71,7 @@ export const HURTS: readonly Entry<Hurt | Condition>[] = [
      instability|damage|puffy|lump|bulge|grumbling|complains|complaining|protests|knot|twitching|slipping,
      friendly|repair|fusion|scope|condition,  hate|hates me|it|them, doesnt like|tolerate|allow, gone|went|goes|feels dead, locked up, gives|gave|giving|went|goes out,
      ${IS} ${VERY}? bit? shot|gone|off|wrong|weird|funny|odd|strange|angry|unhappy|done|toast,
-     ${IS} ${VERY}? bit? uncomfortable|terrible|awful|rubbish|fragile|sensitive|loose|mess,
+     ${IS} ${VERY}? bit? terrible|awful|rubbish|fragile|sensitive|loose|mess,
      isnt|arent|doesnt|dont|not feel|feeling? quite? right, isnt|arent great|happy, in bits|pieces, cant take|handle, on fire`,
   ),
 

@@ -89,7 +89,7 @@ const SPELT_OUT = new Map(
     bck: 'back',
     nek: 'neck',
     hert: 'hurt',
-    hurtz: 'hurts',
+
     hrt: 'hurt',
     payn: 'pain',
     ake: 'ache',
@@ -129,6 +129,7 @@ export function wordsOf(text: string): string[] {
     .replace(/\b(can|do|does|did|is|are|could)\s+not\b/g, (_, verb: string) =>
       verb === 'can' ? 'cant' : `${verb}nt`,
     )
+    .replace(/([a-y]{3})z\b/g, '$1s')
     .replace(/\bdead[\s-]+lift/g, 'deadlift')
     .replace(/\bpress[\s-]+(ups?)\b/g, 'push $1')
     .replace(/[!?;\n\r]/g, STOP)

@@ -16,13 +16,16 @@ export const ANSWERS: Record<Intent, Answer> = {
   settings: () =>
     'Your equipment, schedule, injuries, units and data are under Settings. A change applies at once to every set that you have not done yet.',
   newGoal: () =>
-    'When this block ends, Home offers the next one, for the same goal or a new one. It builds on the weights that you have reached.',
+    'You can start a block with a new goal from Plan, and Home offers the next one when this one ends. Either builds on the weights that you have reached.',
   swap: exercises.swap,
   deload: plan.deload,
   pushWeek: plan.pushWeek,
   ceiling: plan.ceiling,
   firstLoad: loads.firstLoad,
   load: loads.load,
+  spacing: plan.spacing,
+  shortOfTime: () =>
+    'Start at the top and finish early when you need to: the main lifts come first, and every set that you log is kept. For shorter sessions from now on, change your minutes in Settings.',
   missed: plan.missed,
   rest: plan.rest,
   warmUp,

@@ -3,7 +3,7 @@ import { openOffers } from '@/domain/progression/offers';
 import { sessionsToReview } from '@/domain/progression/review';
 import { isLight } from '@/domain/progression/targets';
 import { repsText } from '@/domain/progression/wording';
-import { exerciseIdsOf, isToDo, isUnfinished } from '@/domain/training/sessions';
+import { currentWeek, exerciseIdsOf, isToDo, isUnfinished } from '@/domain/training/sessions';
 import type { PlannedSet, Training } from '@/domain/training/types';
 import { prescribedLoad } from '@/domain/weight/loadable';
 import { isLoaded } from '@/domain/weight/units';
@@ -97,6 +97,8 @@ export const load: Answer = (question) => {
     )
     .slice(-MOST_CHANGES);
   return paragraphs(
+    currentWeek(training.block)?.type === 'deload' &&
+      'This is the deload week, so every weight is about 90% of its usual, on purpose.',
     RULE,
     latest.length > 0
       ? `Most recently:\n${bullets(latest.map(({ message }) => message))}`

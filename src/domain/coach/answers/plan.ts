@@ -95,10 +95,10 @@ export const next: Answer = (question) => {
   const minutes = Math.round(sessionSeconds(session.items, sessionMinutes, context.catalogue) / 60);
   const when = session.date > context.today ? `, on ${longDate(session.date)}` : '';
   const opening = {
-    resume: `You are part-way through ${session.name}. Still to do:`,
-    train: `Today is ${session.name}, about ${minutes} minutes:`,
-    restFirst: `Next is ${session.name}, about ${minutes} minutes:`,
-    restDay: `Today is for rest. Next is ${session.name}${when}, about ${minutes} minutes:`,
+    resume: `You are part-way through “${session.name}”. Still to do:`,
+    train: `Today is “${session.name}”, about ${minutes} minutes:`,
+    restFirst: `Next is “${session.name}”, about ${minutes} minutes:`,
+    restDay: `Today is for rest. Next is “${session.name}”${when}, about ${minutes} minutes:`,
   }[agenda.kind];
   const lines = byExercise(session.items.filter(isToDo)).map(
     (group) =>
@@ -122,9 +122,12 @@ export const missed: Answer = ({ training }) => {
   return paragraphs(
     'That is fine. Sessions are done in order, so the next one waits for you and there is nothing to make up. After more than a week, the plan moves itself to where you are, and after two weeks it restarts a little lighter.',
     latestOf(training, 'reflow'),
-    session ? `Next is ${session.name}.` : BLOCK_OVER,
+    session ? `Next is “${session.name}”.` : BLOCK_OVER,
   );
 };
+
+export const spacing: Answer = ({ training }) =>
+  `You train on ${weekdaysText(training.profile.trainingDays)}, and the other days are for rest. Two days in a row are fine when they work different muscles. If a session would work the same ones hard again, Home suggests resting first.`;
 
 export const review: Answer = ({ training, context }) =>
   paragraphs(

@@ -70,5 +70,5 @@ export const warmUp: Answer = ({ training, limits, context }) => {
   const { sessionMinutes } = availabilityIn(week, training.profile);
   const steps = warmUpFor(session, { ...limits, sessionMinutes }, context.catalogue);
   const lines = steps.map(({ move, seconds }) => `${move.name}, ${seconds} s`);
-  return paragraphs(intro, lines.length > 0 && `For ${session.name}:\n${bullets(lines)}`);
+  return paragraphs(intro, lines.length > 0 && `For “${session.name}”:\n${bullets(lines)}`);
 };

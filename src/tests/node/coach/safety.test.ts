@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { catalogue } from '@/data/seed';
 import { EQUIPMENT } from '@/domain/catalogue/equipment';
