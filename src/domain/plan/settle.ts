@@ -1,7 +1,5 @@
 import type { Catalogue } from '@/domain/catalogue/types';
-import { counted } from '@/domain/common/words';
-import { PUSH_WEEK, setsFor } from '@/domain/progression/targets';
-import { about } from '@/domain/progression/wording';
+import { PUSH_WEEK, sameRange, setsFor } from '@/domain/progression/targets';
 import { withReasons } from '@/domain/training/reasons';
 import {
   currentWeek,
@@ -14,7 +12,7 @@ import {
 } from '@/domain/training/sessions';
 import type {
   Block,
-  PlannedSet,
+  Context,
   Reason,
   Rule,
   Session,
@@ -24,7 +22,8 @@ import type {
 } from '@/domain/training/types';
 import { closeWorkout } from '@/domain/workout/close';
 
-import { guardWeek, type Cut } from './guard';
+import { explainCuts, explainRest } from './explain';
+import { guardWeek } from './guard';
 
 function setCount({ sets }: Slot, session: Session, week: Week, block: Block): number {
   if (week.type === 'deload') return sets[3];
@@ -47,68 +46,45 @@ function derive(session: Session, week: Week, training: Training, catalogue: Cat
   return { ...session, name: day?.name ?? session.name, items };
 }
 
-const fingerprint = ({ name, items }: Session) =>
-  [
-    name,
-    ...items.map((set) => [
-      set.exerciseId,
-      set.targetReps,
-      set.targetLoad,
-      set.restSec,
-      set.repRange,
-    ]),
-  ].join();
+const COMPARED = ['exerciseId', 'targetReps', 'targetLoad', 'restSec'] as const;
 
-const countOf = (sets: readonly PlannedSet[], exerciseId: string) =>
-  sets.filter((set) => set.exerciseId === exerciseId).length;
-
-function explain(
-  cuts: readonly Cut[],
-  before: Session,
-  after: Session,
-  week: Week,
-  catalogue: Catalogue,
-): Reason[] {
-  return cuts.flatMap(({ sessionId, exerciseId, whole, kind, cause }) => {
-    const left = countOf(after.items, exerciseId);
-    // The same cut is made at every check; only one that changes the session is news.
-    if (sessionId !== after.id || left === countOf(before.items, exerciseId)) return [];
-    const exercise = catalogue.exercise(exerciseId);
-    const running = after.status === 'inProgress';
-    if (whole)
-      return about(
-        exercise,
-        `is out of ${running ? "today's workout" : 'later sessions'}: ${cause}.`,
-        kind,
-      );
-    const change = left === 0 ? 'is left out of' : `has ${counted(left, 'set')} in`;
-    return about(exercise, `${change} ${after.name}, week ${week.index}: ${cause}.`, kind);
+const sameWork = (a: Session, b: Session) =>
+  a.name === b.name &&
+  a.items.length === b.items.length &&
+  a.items.every((set, index) => {
+    const other = b.items[index];
+    return (
+      other &&
+      COMPARED.every((field) => set[field] === other[field]) &&
+      sameRange(set.repRange, other.repRange)
+    );
   });
-}
 
 function settleWeek(
   week: Week,
   training: Training,
-  catalogue: Catalogue,
+  { catalogue, now }: Context,
 ): { week: Week; reasons: Reason[] } {
   if (!week.sessions.some(isUnfinished)) return { week, reasons: [] };
   const derived = week.sessions.map((session) =>
     isPlanned(session) ? derive(session, week, training, catalogue) : session,
   );
   const guarded = guardWeek({ ...week, sessions: derived }, training, catalogue);
+  const given = training.changes.filter(({ createdAt }) => createdAt === now);
   const reasons: Reason[] = [];
   // With no design at all, the empty sessions keep the block's place until the set-up allows one.
   const waiting = training.block.days.length === 0;
 
   const sessions = week.sessions.flatMap((before, index) => {
     const after = guarded.sessions[index] ?? before;
-    reasons.push(...explain(guarded.cuts, before, after, week, catalogue));
-    if (isPlanned(after) && after.items.length === 0 && !waiting) {
-      const message = `${after.name} leaves week ${week.index}: nothing more fits safely in that week.`;
-      reasons.push({ kind: 'volumeCap', message, exerciseIds: [] });
-      return [];
-    }
-    return after === before || fingerprint(after) === fingerprint(before) ? before : after;
+    const emptied = isPlanned(after) && after.items.length === 0 && !waiting;
+    if (!emptied && (after === before || sameWork(after, before))) return before;
+    reasons.push(...explainCuts({ before, after, week }, guarded.cuts, catalogue));
+    reasons.push(...explainRest({ before, after, week }, [...given, ...reasons], catalogue));
+    if (!emptied) return after;
+    const message = `${after.name} leaves week ${week.index}: nothing more fits safely in that week.`;
+    reasons.push({ kind: 'volumeCap', message, exerciseIds: [] });
+    return [];
   });
   const same =
     sessions.length === week.sessions.length &&
@@ -130,7 +106,7 @@ const DELOAD: Reason = {
  */
 export const settle: Rule = (training, context) => {
   if (training.block.status !== 'active') return training;
-  const results = training.block.weeks.map((week) => settleWeek(week, training, context.catalogue));
+  const results = training.block.weeks.map((week) => settleWeek(week, training, context));
   const weeks = results.map(({ week }) => week);
   const changed = weeks.some((week, index) => week !== training.block.weeks[index]);
   const reasons = new Map(

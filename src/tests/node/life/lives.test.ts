@@ -41,8 +41,8 @@ function live({ day, ...setup }, steps) {
         ceilings[exercise.id].accepted = to;
     }
 
-    const context = contextAt(new Date(clock));
     for (const rule of rulesOf(step)) {
+      const context = contextAt(new Date((clock += 1000)));
       const before = training;
       training = rule(before, context);
       if (training === before) continue;
