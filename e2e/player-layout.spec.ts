@@ -40,6 +40,7 @@ const faults = (page, { top, bottom = 0 }) =>
   page.evaluate(
     ([top, bottom]) => {
       const found = [];
+      if (document.body.scrollWidth > innerWidth) found.push('scrolls sideways');
       const stage = document.querySelector('[data-testid=stage]');
       if (stage.scrollHeight > stage.clientHeight)
         found.push(`scrolls by ${stage.scrollHeight - stage.clientHeight}`);

@@ -28,7 +28,11 @@ function Plate({ size, units, height, count = 1 }: PlateProps) {
   const rank = PLATE_SIZES[units].indexOf(size);
   const { fill, text } = plateColors[COLOURS[units][rank] ?? 'steel'];
   const fontSize = Math.round(height * 0.17) + 11;
-  const label = { color: text, fontSize: size % 1 ? fontSize - 3 : fontSize, lineHeight: fontSize };
+  const label = {
+    color: text,
+    fontSize: String(size).length > 3 ? fontSize * 0.78 : fontSize,
+    lineHeight: fontSize,
+  };
   const shape = {
     width: Math.round(height * 0.22) + 23,
     minHeight: Math.round(height * (1 - rank * 0.085)),

@@ -14,7 +14,7 @@ import {
   describeSets,
 } from '@/domain/workout/wording';
 import { act } from '@/store/training';
-import { colors, radius, space, TOUCH_SIZE } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
 import { PlateBar } from './PlateBar';
 import { RestHint } from './RestHint';
@@ -85,7 +85,7 @@ function NextSet({ current, onType, onPlates }: Pick<Props, 'current' | 'onType'
         <PlateBar
           load={entry.load}
           kit={profile}
-          height={Math.max(TOUCH_SIZE, sizes.plate - 20)}
+          height={Math.round(sizes.plate * 0.55) + 14}
           onPress={onPlates}
         />
       )}

@@ -53,5 +53,5 @@ export function Ring({ caption, total, secondsLeftAt, muted }: Props) {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'center', justifyContent: 'center', paddingBottom: 22 },
+  ring: { alignSelf: 'center', justifyContent: 'center', paddingBottom: 18 },
 });

@@ -1,3 +1,7 @@
+// Modules load on first use. These load with the player, so that the first "Set done" need not wait.
+import 'expo-haptics';
+import 'react-native-svg';
+
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';

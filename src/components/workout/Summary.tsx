@@ -5,9 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeList } from '@/components/review/ChangeList';
 import { InjuryQuestion } from '@/components/review/InjuryQuestion';
 import { PainAdvice } from '@/components/review/PainAdvice';
-import { Button, Card, HeroCard, Page, Txt } from '@/components/ui';
+import { Button, Card, HeroCard, Notice, Page, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { longDate } from '@/domain/calendar/dates';
+import { AREA_LABELS } from '@/domain/catalogue/labels';
+import { unique } from '@/domain/common/lists';
+import { listOf } from '@/domain/common/words';
 import { isLogged } from '@/domain/training/sessions';
 import type { BlockRecord, Session } from '@/domain/training/types';
 import { exerciseRecords, type Position } from '@/domain/workout/position';
@@ -53,7 +56,9 @@ export function Summary({ record, session, justFinished }: Props) {
   const { units } = profile;
   const [correcting, setCorrecting] = useState<Position | null>(null);
   const { volumeKg, sets, seconds } = sessionTotals(session, catalogue);
-  const hurt = record.painReports.filter(({ sessionId }) => sessionId === session.id);
+  const hurt = unique(
+    record.painReports.flatMap(({ sessionId, area }) => (sessionId === session.id ? area : [])),
+  );
   const changes = justFinished
     ? record.changes.filter(({ createdAt }) => createdAt > (session.startedAt ?? createdAt))
     : [];
@@ -86,7 +91,14 @@ export function Summary({ record, session, justFinished }: Props) {
           />
         </View>
       </HeroCard>
-      <PainAdvice areas={hurt.map(({ area }) => area)} />
+      {justFinished && <PainAdvice areas={hurt} />}
+      {!justFinished && hurt.length > 0 && (
+        <Notice
+          tint="caution"
+          icon="medkit"
+          text={`You reported pain in your ${listOf(hurt.map((area) => AREA_LABELS[area]))}.`}
+        />
+      )}
       {justFinished && <InjuryQuestion />}
       {exerciseRecords(session).map(({ exerciseId, behind }) => {
         const skipped = !behind.some(({ set }) => isLogged(set));

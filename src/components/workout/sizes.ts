@@ -30,7 +30,7 @@ export function useSizes() {
     /** The reps of an exercise with no weight, which have the screen to themselves. */
     loneReps: between(140, 210),
     clock: between(84, 124),
-    ring: Math.min(width, between(190, 280)),
+    ring: Math.min(width, between(182, 280)),
     plate: between(44, 84),
     next: between(28, 46),
     stepWidth: between(52, 56),
