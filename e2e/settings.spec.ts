@@ -118,8 +118,13 @@ test("the browser's back asks about unsaved edits too", async ({ page }) => {
   await openSettings(page, begun());
   await button(page, /^Injuries/).click();
   await checkbox(page, 'Knee').click();
-  await page.goBack();
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard changes').click();
+  await button(page, 'Injuries, None').click();
+  await checkbox(page, 'Knee').click();
+  await page.evaluate(() => history.back());
   await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(/settings\/injuries$/);
   expect((await save(page)).profile.injuries).toMatchObject([{ area: 'knee' }]);
   await button(page, 'Done').click();
   await expect(button(page, 'Injuries, Knee')).toBeVisible();

@@ -6,7 +6,6 @@ import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { GoalIdeas } from '@/components/onboarding/GoalIdeas';
 import { GoalResult } from '@/components/onboarding/GoalResult';
 import { StepBar } from '@/components/onboarding/StepBar';
-import { stepBack } from '@/components/onboarding/ToStart';
 import { Button, Page, TextField } from '@/components/ui';
 import { goalTextProblem } from '@/domain/goal/text';
 import { editGoal, interpretGoal, refreshSamples, useDraft } from '@/store/draft';
@@ -40,7 +39,7 @@ export default function GoalScreen() {
 
   return (
     <Page
-      back={stepBack}
+      back
       bar={<StepBar step={1} />}
       title="What do you want from training?"
       footer={

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { BlockPreview } from '@/components/onboarding/BlockPreview';
 import { NothingSafe } from '@/components/onboarding/NothingSafe';
 import { StepBar } from '@/components/onboarding/StepBar';
-import { stepBack, ToStart } from '@/components/onboarding/ToStart';
-import { Button, ConfirmSheet, FieldError, Page } from '@/components/ui';
+import { ToStart } from '@/components/onboarding/ToStart';
+import { Button, ConfirmSheet, FieldError, goBack, Page } from '@/components/ui';
 import { TapGuard } from '@/components/workout/TapGuard';
 import { catalogue } from '@/data/seed';
 import { startDraft, useDraft } from '@/store/draft';
@@ -19,13 +19,13 @@ export default function PreviewScreen() {
   if (!preview) return <ToStart />;
 
   const { outcome, profile } = preview;
-  const frame = { back: stepBack, bar: <StepBar step={3} /> };
+  const frame = { back: true, bar: <StepBar step={3} /> };
   if (outcome.kind === 'nothingSafe') {
     return (
       <Page
         {...frame}
         title="No safe plan yet"
-        footer={<Button title="Change set-up" onPress={stepBack} />}
+        footer={<Button title="Change set-up" onPress={goBack} />}
       >
         <NothingSafe notes={outcome.notes} profile={profile} />
       </Page>

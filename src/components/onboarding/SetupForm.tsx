@@ -16,7 +16,6 @@ import type { SetupAnswers } from '@/store/setup-answers';
 import { space } from '@/theme';
 
 import { StepBar } from './StepBar';
-import { stepBack } from './ToStart';
 
 /** The answers that lie below the fold, so that none is accepted unseen. */
 function Recap() {
@@ -64,7 +63,7 @@ export function SetupForm() {
 
   return (
     <Page
-      back={stepBack}
+      back
       bar={<StepBar step={2} />}
       title="Your set-up"
       scrollRef={scroller}

@@ -2,6 +2,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
+import { useBrowserBack } from '@/hooks/use-browser-back';
+
+import { goBack } from './leave';
 import { ConfirmSheet } from './Sheet';
 
 /** Asks before a screen with unsaved edits is left, whether by its arrow, a swipe or Android's back. */
@@ -9,6 +12,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
+  useBrowserBack(unsaved ? goBack : null);
   return (
     <ConfirmSheet
       visible={held !== null}

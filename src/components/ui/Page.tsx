@@ -6,8 +6,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, palettes, space, type GroundName } from '@/theme';
 
-import { BackBar, goBack } from './BackBar';
+import { BackBar } from './BackBar';
 import { Ground } from './ground';
+import { goBack } from './leave';
 import { Txt } from './Txt';
 
 interface Props {

@@ -9,7 +9,7 @@ import { Txt } from './Txt';
 
 /** A short confirmation. It shows under an open sheet, so close that first. */
 export function toast(message: string) {
-  Toast.show({ type: 'note', text1: message });
+  Toast.show({ text1: message });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -28,7 +28,7 @@ export function ToastHost() {
   const { top } = useSafeAreaInsets();
   return (
     <Ground value="navy">
-      <Toast config={config} topOffset={top + space.sm} visibilityTime={3000} />
+      <Toast type="note" config={config} topOffset={top + space.sm} visibilityTime={3000} />
     </Ground>
   );
 }

@@ -1,4 +1,3 @@
-export { goBack } from './BackBar';
 export { Badge } from './Badge';
 export { Meter, ShareBars } from './Bars';
 export { Blank } from './Blank';
@@ -9,6 +8,7 @@ export { Disclosure } from './Disclosure';
 export { Ground, usePalette, type Tone } from './ground';
 export { HeroCard } from './HeroCard';
 export { Icon, IconTile, type IconName } from './Icon';
+export { goBack, goToStart } from './leave';
 export { LeaveGuard } from './LeaveGuard';
 export { Notice } from './Notice';
 export { Page, PageTitle } from './Page';
