@@ -47,6 +47,8 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    // `fc.record` and `axios.create` are how those libraries are meant to be called.
+    rules: { 'import/no-named-as-default-member': 'off' },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
   },
   {
