@@ -26,9 +26,18 @@ export interface MuscleTally {
   push: number;
   /** Points lost for each squared set off target. */
   stiffness: number;
+  /** Points gained for a first small step of more work: the slope of that loss. */
+  need: number;
   needsSpacing: boolean;
   /** Direct push-week sets, by weekday. */
   direct: number[];
+}
+
+/** One muscle of an exercise. Hits are chained, since without a JIT that is the cheapest loop. */
+export interface Hit {
+  tally: MuscleTally;
+  weight: number;
+  next: Hit | undefined;
 }
 
 /** How often something is in the week, and what its first, second and later uses are worth. */
@@ -48,7 +57,8 @@ export interface Option extends Prescription {
   priority: number;
   /** One set with its rest. */
   seconds: number;
-  hits: { tally: MuscleTally; weight: number }[];
+  hits: Hit[];
+  firstHit: Hit | undefined;
   direct: MuscleTally[];
   uses: Uses;
   pattern: Uses;
@@ -124,15 +134,20 @@ export interface Draft {
 export const placementsOf = (draft: Draft): Placement[] =>
   draft.days.flatMap((day) => day.placements);
 
+export const needOf = ({ stiffness, target, build }: MuscleTally): number =>
+  2 * stiffness * (target - build);
+
 /** Counts a placement into the running totals, or out of them. */
 export function tally(draft: Draft, { option, day, sets, extra }: Placement, sign: 1 | -1): void {
-  for (const hit of option.hits) {
-    hit.tally.build += sign * sets * hit.weight;
-    hit.tally.push += sign * (sets + extra) * hit.weight;
+  for (let hit = option.firstHit; hit; hit = hit.next) {
+    const { tally: muscle, weight } = hit;
+    muscle.build += sign * sets * weight;
+    muscle.push += sign * (sets + extra) * weight;
+    muscle.need = needOf(muscle);
+    // Recovery always allows for the push set, so that one can be granted wherever it fits.
+    if (weight === 1)
+      muscle.direct[day.weekday] = (muscle.direct[day.weekday] ?? 0) + sign * (sets + 1);
   }
-  // Recovery always allows for the push set, so that one can be granted wherever it fits.
-  for (const { direct } of option.direct)
-    direct[day.weekday] = (direct[day.weekday] ?? 0) + sign * (sets + 1);
   day.seconds += sign * (sets + extra) * option.seconds;
   option.uses.count += sign;
   option.pattern.count += sign;
@@ -153,7 +168,7 @@ export function tally(draft: Draft, { option, day, sets, extra }: Placement, sig
 /** The sets that the day's time and the week's ceiling still hold. */
 export function budgetRoom({ brief }: Draft, day: DraftDay, option: Option): number {
   let room = (brief.workSeconds - day.seconds) / option.seconds;
-  for (const hit of option.hits) {
+  for (let hit = option.firstHit; hit; hit = hit.next) {
     const left = (brief.ceiling - hit.tally.push) / hit.weight;
     if (left < room) room = left;
   }

@@ -44,7 +44,7 @@ export function deloadSets(pushSets: readonly number[]): number[] {
 }
 
 /** A day's exercises, given in session order, with their sets in all four weeks. */
-export function slotsOf(placements: readonly Placement[]): Slot[] {
+export function fourWeeksOf(placements: readonly Placement[]): Slot[] {
   const deload = deloadSets(placements.map(({ sets, extra }) => sets + extra));
   return placements.map(({ option, sets, extra, kept }, index) => {
     // A lift that reaches four sets works up to them.

@@ -29,7 +29,9 @@ export const weekGain = ({ merit, uses, pattern, family }: Option): number =>
   (family?.worth[family.count] ?? 0);
 
 /** What any exercise is worth to a day that has this many. */
-export function sizeGain({ brief }: Draft, { placements: { length } }: DraftDay): number {
+export function sizeGain({ brief }: Draft, day: DraftDay): number {
+  const { length } = day.placements;
+  if (length === brief.fewestExercises && !day.isLight) return DAY.roundingExercise;
   if (length >= brief.fewestExercises) return length >= ROOMY_DAY ? DAY.crowded : 0;
   return length === 0 ? DAY.firstExercise : DAY.neededExercise;
 }
@@ -77,10 +79,9 @@ export function clashOf(day: DraftDay, option: Option): number {
  * The week loses the square of each muscle's distance from its target. Adding `n` sets therefore
  * gains `n * (need - n * option.stiffness)`, and this is `need`.
  */
-export function needFor({ hits }: Option): number {
+export function needFor({ firstHit }: Option): number {
   let need = 0;
-  for (const hit of hits)
-    need += 2 * hit.weight * hit.tally.stiffness * (hit.tally.target - hit.tally.build);
+  for (let hit = firstHit; hit; hit = hit.next) need += hit.weight * hit.tally.need;
   return need;
 }
 

@@ -1,11 +1,10 @@
-import { sumOf, unique } from '@/domain/common/lists';
+import { unique } from '@/domain/common/lists';
 import type { PlanDay, Slot } from '@/domain/training/types';
 
 import { bitsOf, regionOf } from './body-map';
 import {
   admits,
   budgetRoom,
-  placementsOf,
   recoveryRoom,
   SET_LIMITS,
   type Draft,
@@ -14,6 +13,7 @@ import {
   type Placement,
 } from './draft';
 import { gainOf, place, remove } from './gain';
+import { KEPT_LEAD } from './weights';
 
 /** A slot of the running block that is still allowed. */
 interface Claim {
@@ -91,7 +91,7 @@ function seat(draft: Draft, claims: readonly Claim[]): void {
         atHome || !mayMove ? [atHome] : draft.days.map((day) => fitted(draft, claim, day, wanted));
       for (const placement of places) {
         if (!placement) continue;
-        const gain = gainOf(draft, placement) + (claim.leads ? claim.option.priority : 0);
+        const gain = gainOf(draft, placement) + (claim.leads ? KEPT_LEAD : 0);
         if (!best || gain > best.gain) best = { claim, placement, gain };
       }
     }
@@ -141,6 +141,3 @@ export function restore(draft: Draft, keep: readonly PlanDay[]): void {
     day.isOpen = !planDay || !carriesOn(day, planDay);
   }
 }
-
-export const pushSetsIn = (draft: Draft): number =>
-  sumOf(placementsOf(draft), ({ sets, extra }) => sets + extra);

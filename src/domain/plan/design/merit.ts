@@ -2,12 +2,14 @@ import type { Exercise } from '@/domain/catalogue/types';
 import { KIND_OF_PATTERN, LEVELS, type Pattern } from '@/domain/catalogue/vocabulary';
 import type { PlanDay } from '@/domain/training/types';
 
-import { FAMILIES, FAMILY_OF_PATTERN, mainMuscle } from './body-map';
+import { FAMILIES, FAMILY_OF_PATTERN, isBarbellHinge, mainMuscle } from './body-map';
 import type { Brief } from './brief';
 import { MERIT } from './weights';
 
 /** From this share a muscle is what the goal is about. */
 const SPECIAL_SHARE = 0.2;
+/** From this share any compound for a muscle is welcome. */
+const MAJOR_SHARE = 0.12;
 /** Below this share a muscle does not earn an exercise of its own. */
 const MINOR_SHARE = 0.055;
 const MINOR_ABS_SHARE = 0.035;
@@ -61,8 +63,9 @@ function goalFit(exercise: Exercise, { archetype, shareOf }: Brief): number {
   if (exercise.pattern === 'shrug' || exercise.pattern === 'jump') return MERIT.filler;
   if (kind === 'compound')
     return (
-      (BASIC_PATTERNS.includes(exercise.pattern) ? MERIT.otherPattern : MERIT.otherAccessory) +
-      (share === 0 ? MERIT.offGoal : 0)
+      (BASIC_PATTERNS.includes(exercise.pattern) || share >= MAJOR_SHARE
+        ? MERIT.otherPattern
+        : MERIT.otherAccessory) + (share === 0 ? MERIT.offGoal : 0)
     );
   if (share === 0) return MERIT.filler;
   if (share < (muscle === 'abs' ? MINOR_ABS_SHARE : MINOR_SHARE)) return MERIT.minorIsolation;
@@ -91,7 +94,9 @@ export function meritRater(brief: Brief): (exercise: Exercise) => number {
   function levelFit(exercise: Exercise): number {
     if (outgrownIds.has(exercise.id)) return MERIT.outgrown;
     if (nextStepIds.has(exercise.id)) return MERIT.nextStep;
-    if (exercise.isBarbell) return level > 0 ? MERIT.barbell : 0;
+    const isFloorPull = isBarbellHinge(exercise) && exercise.stress.includes('loadedKneeBend');
+    if (isFloorPull && !isSignature(exercise)) return MERIT.taxing;
+    if (exercise.isBarbell) return level > 0 ? MERIT.barbell : -MERIT.barbell;
     const hangs = exercise.stress.includes('hanging');
     if (hangs) return level === 0 && loadedPatterns.has(exercise.pattern) ? MERIT.tooHard : 0;
     const levelsAhead = Math.max(0, level - LEVELS.indexOf(exercise.level));

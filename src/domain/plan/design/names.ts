@@ -31,7 +31,7 @@ const MOVEMENT_WORDS: Partial<Record<Pattern, string>> = {
   squat: 'squat',
   lunge: 'lunge',
   hinge: 'hinge',
-  hipThrust: 'bridge',
+  hipThrust: 'glutes',
   jump: 'jump',
   horizontalPress: 'press',
   overheadPress: 'overhead',
@@ -73,12 +73,10 @@ function scopeOf(session: readonly Placement[]): string {
   return listOf(two);
 }
 
-const movementsOf = (session: readonly Placement[]) =>
-  unique(
-    session.map(
-      (placement) => MOVEMENT_WORDS[placement.option.exercise.pattern] ?? partOf(placement),
-    ),
-  );
+function movementsOf(session: readonly Placement[]): string[] {
+  const lifts = session.flatMap(({ option }) => MOVEMENT_WORDS[option.exercise.pattern] ?? []);
+  return unique(lifts.length > 1 ? lifts : [...lifts, ...session.slice(lifts.length).map(partOf)]);
+}
 
 /** The first movement, with another if that is what tells the day from those alike. */
 function distinction(session: readonly Placement[], alike: readonly DayToName[]): string | null {

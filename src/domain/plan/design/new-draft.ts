@@ -6,10 +6,12 @@ import {
   type Muscle,
   type Pattern,
 } from '@/domain/catalogue/vocabulary';
+import { sumOf } from '@/domain/common/lists';
 import { setSeconds } from '@/domain/plan/budget';
 
 import {
   bitsOf,
+  FAMILIES,
   FAMILY_OF_PATTERN,
   isBarbellHinge,
   loadsSpine,
@@ -23,6 +25,7 @@ import {
   SET_LIMITS,
   type Draft,
   type DraftDay,
+  type Hit,
   type MuscleTally,
   type Option,
   type Uses,
@@ -30,6 +33,11 @@ import {
 import { isLoadedCompound, prescriptionFor } from './prescription';
 import type { Rated } from './shortlist';
 import { DAY, SETS, WEEK } from './weights';
+
+/** A family whose muscles have this share is wanted on more than one day. */
+const MAJOR_FAMILY_SHARE = 0.12;
+
+const DEFINING_PATTERNS = 4;
 
 interface Counters {
   muscles: Record<Muscle, MuscleTally>;
@@ -55,16 +63,27 @@ function newCounters({ archetype, shareOf, wantedFamilies }: Brief): Counters {
       build: 0,
       push: 0,
       stiffness: 0,
+      need: 0,
       needsSpacing: !QUICK_TO_RECOVER.includes(muscle),
       direct: [0, 0, 0, 0, 0, 0, 0],
     })),
     patterns: recordOf(PATTERNS, (pattern) => ({
       count: 0,
-      worth: [WEEK.preferredPattern * standing(archetype.preferredPatterns, pattern)],
+      worth: [
+        WEEK.preferredPattern * standing(archetype.preferredPatterns, pattern) +
+          (archetype.preferredPatterns.slice(0, DEFINING_PATTERNS).includes(pattern)
+            ? WEEK.definingPattern
+            : 0),
+      ],
     })),
     families: recordOf(REGIONS, (region) => ({
       count: 0,
-      worth: wantedFamilies.includes(region) ? WEEK.family : [],
+      worth: wantedFamilies.includes(region)
+        ? WEEK.family.slice(
+            0,
+            sumOf(FAMILIES[region].muscles, shareOf) >= MAJOR_FAMILY_SHARE ? undefined : 1,
+          )
+        : [],
     })),
   };
 }
@@ -76,11 +95,14 @@ function setWorthOf(exercise: Exercise, signature: number, brief: Brief): number
   const isNew = brief.experience === 'new';
   const thin =
     (kind === 'compound' && brief.sessionMinutes >= 45 ? SETS.thinCompound : 0) +
-    (kind !== 'trunk' && signature > 0 && brief.sessionMinutes >= 30 ? SETS.thinSignature : 0);
+    (kind !== 'trunk' && signature > 0 && brief.sessionMinutes >= 30 ? SETS.thinSignature : 0) +
+    (practisedIds(brief.archetype).includes(exercise.id) && brief.sessionMinutes >= 30
+      ? SETS.thinPractice
+      : 0);
   const two = isNew ? thin / 3 : thin;
   if (isNew || kind === 'trunk' || exercise.pattern === 'jump' || exercise.tier === 3)
     return brief.fillsTime ? [0, 0, two, 0, SETS.overlong] : [0, 0, two, 0];
-  const isMainLift = signature > 0 && isLoadedCompound(exercise) && brief.sessionMinutes >= 45;
+  const isMainLift = signature > 0 && isLoadedCompound(exercise) && brief.sessionMinutes >= 60;
   return isMainLift
     ? [0, 0, two, SETS.shortOfFour * signature, 0]
     : [0, 0, two, 0, exercise.loadStep > 0 ? SETS.longAccessory : SETS.longUnloaded];
@@ -89,10 +111,13 @@ function setWorthOf(exercise: Exercise, signature: number, brief: Brief): number
 function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters): Option {
   const { archetype, experience, sessionMinutes } = brief;
   const { repRange, restSec } = prescriptionFor(exercise, archetype, experience, sessionMinutes);
-  const hits = exercise.muscles.map(({ muscle, weight }) => ({
-    tally: counters.muscles[muscle],
-    weight,
-  }));
+  const hits = exercise.muscles.reduceRight<Hit[]>(
+    (later, { muscle, weight }) => [
+      { tally: counters.muscles[muscle], weight, next: later[0] },
+      ...later,
+    ],
+    [],
+  );
   const direct = hits.filter((hit) => hit.weight === 1).map((hit) => hit.tally);
   // With nothing to row or hang from, rear shoulder work is the nearest thing to pulling.
   const standsInForPull = exercise.pattern === 'rearDelt' && !brief.canPull;
@@ -124,6 +149,7 @@ function newOption({ exercise, merit }: Rated, brief: Brief, counters: Counters)
       (isPractised ? 3 : 0),
     seconds: setSeconds(exercise, { targetReps: repRange[1], restSec }),
     hits,
+    firstHit: hits[0],
     direct,
     uses: {
       count: 0,

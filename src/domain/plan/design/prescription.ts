@@ -19,6 +19,9 @@ export const PRACTISED_LIFTS = 3;
 export const isLoadedCompound = (exercise: Exercise): boolean =>
   KIND_OF_PATTERN[exercise.pattern] === 'compound' && exercise.loadStep > 0;
 
+export const isLeadingLift = ({ id }: Exercise, { signatureExerciseIds }: Archetype): boolean =>
+  signatureExerciseIds.slice(0, LEADING_LIFTS).includes(id);
+
 /** Slides a window into an exercise's range, keeping its width where it can. */
 function slideInto([low, high]: RepRange, [least, most]: RepRange): RepRange {
   const start = Math.max(least, Math.min(low, most - (high - low)));
@@ -39,19 +42,28 @@ function wantedWindow(exercise: Exercise, archetype: Archetype, experience: Leve
   if (rank < 0) return MODERATE;
   if (archetype.style === 'strength')
     return rank < PRACTISED_LIFTS && experience !== 'new' ? HEAVY : FIRM;
-  if (rank >= LEADING_LIFTS) return MODERATE;
+  if (!isLeadingLift(exercise, archetype)) return MODERATE;
   if (archetype.style === 'power') return experience === 'new' ? FIRM : HEAVY;
   return archetype.style === 'balanced' && experience === 'experienced' ? FIRM : MODERATE;
 }
 
-function restFor(exercise: Exercise, [low, high]: RepRange, sessionMinutes: number): number {
-  if (KIND_OF_PATTERN[exercise.pattern] !== 'compound')
-    return sessionMinutes >= 60 ? 90 : sessionMinutes >= 45 ? 75 : 60;
+function restFor(
+  exercise: Exercise,
+  [low, high]: RepRange,
+  archetype: Archetype,
+  sessionMinutes: number,
+): number {
+  if (KIND_OF_PATTERN[exercise.pattern] !== 'compound') {
+    if (sessionMinutes >= 60) return 90;
+    return sessionMinutes >= 45 && archetype.style === 'muscle' ? 75 : 60;
+  }
   const loaded = exercise.loadStep > 0;
   if (loaded && low <= HEAVY_REPS) return high <= HEAVY_REPS && sessionMinutes >= 60 ? 180 : 150;
   if (sessionMinutes < 30) return 60;
   if (!loaded && !exercise.stress.includes('hanging')) return sessionMinutes >= 45 ? 90 : 75;
-  return sessionMinutes >= (exercise.isBarbell ? 45 : 60) ? 120 : 90;
+  return sessionMinutes >= (exercise.isBarbell && isLeadingLift(exercise, archetype) ? 45 : 60)
+    ? 120
+    : 90;
 }
 
 /** The rep window and rest of an exercise. The window is narrow, so that its top can be reached. */
@@ -62,7 +74,7 @@ export function prescriptionFor(
   sessionMinutes: number,
 ): Prescription {
   const repRange = slideInto(wantedWindow(exercise, archetype, experience), exercise.repRange);
-  return { repRange, restSec: restFor(exercise, repRange, sessionMinutes) };
+  return { repRange, restSec: restFor(exercise, repRange, archetype, sessionMinutes) };
 }
 
 /** A target after some weeks: one rep or five seconds more each week, up to `top`. */

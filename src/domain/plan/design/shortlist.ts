@@ -15,9 +15,13 @@ export interface Rated {
 const VARIANTS = { compound: 3, isolation: 2, trunk: 3 };
 /** A variant this far behind the best of its kind is a spare, as is any exercise this poor. */
 const MERIT_SPREAD = 3;
-const POOR = -3;
+const POOR = -3.6;
 /** Spares top up a short list to this many, and a few more for each day. */
 const PLENTY = { base: 20, perDay: 3 };
+
+/** The same lift on other equipment is no variety: a week needs only the best of them. */
+const movementOf = (id: string) =>
+  id.replace(/^(barbell|dumbbell|kettlebell|band|machine|cable)-/, '');
 
 /** Every allowed exercise, best first. */
 export function rate(brief: Brief): Rated[] {
@@ -30,6 +34,11 @@ export function rate(brief: Brief): Rated[] {
 /** The few best variants of each movement, so that the search is short and meets little that is poor. */
 export function shortlist(rated: readonly Rated[], brief: Brief): Rated[] {
   const groups = new Map<string, { best: number; count: number }>();
+  const { signatureExerciseIds } = brief.archetype;
+  const signatures = rated.filter(
+    ({ exercise, merit }) => merit >= POOR && signatureExerciseIds.includes(exercise.id),
+  );
+  const movements = new Set(signatures.map(({ exercise }) => movementOf(exercise.id)));
   const listed: Rated[] = [];
   const otherMovements: Rated[] = [];
   const otherVariants: Rated[] = [];
@@ -40,13 +49,18 @@ export function shortlist(rated: readonly Rated[], brief: Brief): Rated[] {
     const key = exercise.pattern + muscle;
     const group = groups.get(key) ?? { best: merit, count: 0 };
     groups.set(key, group);
+    const isSignature = signatureExerciseIds.includes(exercise.id);
+    if (movements.has(movementOf(exercise.id)) && !isSignature) {
+      otherVariants.push(entry);
+      continue;
+    }
+    movements.add(movementOf(exercise.id));
     const isFirst = group.count++ === 0;
     const isGood = merit >= POOR && merit >= group.best - MERIT_SPREAD;
     const isNeeded =
       isFirst &&
       (kind === 'compound' || exercise.pattern === 'rearDelt' || muscle === brief.topMuscle);
-    const hasPlace =
-      group.count <= VARIANTS[kind] || brief.archetype.signatureExerciseIds.includes(exercise.id);
+    const hasPlace = group.count <= VARIANTS[kind] || isSignature;
     if (isNeeded || (isGood && hasPlace)) listed.push(entry);
     else (isFirst ? otherMovements : otherVariants).push(entry);
   }

@@ -1,7 +1,7 @@
 import type { Level, Muscle } from '@/domain/catalogue/vocabulary';
 import { sumOf } from '@/domain/common/lists';
 
-import type { Draft, DraftDay, MuscleTally } from './draft';
+import { needOf, type Draft, type DraftDay, type MuscleTally } from './draft';
 import { MERIT, WEEK } from './weights';
 
 /** Week 2 as a part of the push week, at three sets to its four. */
@@ -83,8 +83,10 @@ export function setTargets(draft: Draft, setsPerSecond: number): void {
       return { tally, claim, most: tally.share * 2 <= top.share ? most * MINOR_TO_TOP : most };
     }),
   );
-  for (const tally of draft.tallies)
+  for (const tally of draft.tallies) {
     tally.stiffness = (tally === top ? WEEK.topMuscle : 1) / (tally.target + SLACK_SETS);
+    tally.need = needOf(tally);
+  }
   for (const option of draft.options)
     option.stiffness = sumOf(option.hits, ({ tally, weight }) => tally.stiffness * weight * weight);
 }

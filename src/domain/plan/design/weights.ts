@@ -5,7 +5,7 @@
 export const MERIT = {
   tier: { 1: 0, 2: -1.2, 3: -5 },
   loadedCompound: 0.5,
-  /** Past the beginner stage a bar can be loaded furthest. */
+  /** A bar can be loaded furthest. For a beginner it counts against, as the hardest to learn. */
   barbell: 0.3,
   /** Two movements in one, such as a thruster, load neither well. */
   combination: -0.8,
@@ -18,6 +18,8 @@ export const MERIT = {
   tooEasy: -1.8,
   /** The first rung of a ladder, meant for those who cannot do the next. */
   fallback: -1,
+  /** A barbell pulled from the floor costs much recovery, unless the goal is about it. */
+  taxing: -1.5,
   /** A hold in the place of a lift. */
   hold: -2.5,
   /** Hanging from a bar is a hard start where a weight can be turned down instead. */
@@ -35,23 +37,25 @@ export const MERIT = {
   otherAccessory: -1.8,
   /** A compound for a muscle that the goal does not name. */
   offGoal: -1.5,
-  otherIsolation: -1.5,
+  otherIsolation: -2.3,
   minorIsolation: -5,
   filler: -8,
   outgrown: -12,
   nextStep: 3,
-  earlierMainLift: 2.5,
+  earlierMainLift: 1.5,
   earlierAccessory: -2,
 };
 
 /** An exercise among the others of its week. */
 export const WEEK = {
   /** Each exercise has a price, so that fewer are done properly. */
-  exercise: -1,
-  /** The first knee, hip, push or pull lift, where the goal wants the family; then the second. */
-  family: [14, 1.5],
+  exercise: -0.5,
+  /** The first knee, hip, push or pull lift, where the goal wants the family; then the next ones. */
+  family: [14, 2, 1],
   /** The first exercise of the goal's first pattern; later patterns get down to half of it. */
   preferredPattern: 3,
+  /** More for each of the first few, which define the goal. */
+  definingPattern: 2.5,
   /** The goal's first signature lift; later ones get down to half of it. */
   signature: 5.5,
   /** The second day of a lift that a strength goal practises. */
@@ -74,6 +78,8 @@ export const DAY = {
   firstExercise: 40,
   /** Each further exercise that a real session needs. */
   neededExercise: 16,
+  /** The one after those, which rounds a session out. */
+  roundingExercise: 2,
   /** Each exercise past the sixth. */
   crowded: -1,
   firstCompound: 3,
@@ -103,6 +109,8 @@ export const SETS = {
   thinCompound: -1.5,
   /** A signature exercise at two sets, on top of that. */
   thinSignature: -3,
+  /** And again for a lift that a strength goal practises. */
+  thinPractice: -4,
   /** Three sets of a signature lift, which is worth four. */
   shortOfFour: -0.7,
   /** A third set where two are preferred. */
@@ -117,5 +125,8 @@ export const SETS = {
 /** A week that misses one of the aims in `flaws.ts`: a price for missing, and one for how far. */
 export const FLAW = { missed: 7, perSet: 2.5, perMinute: 0.8, perSharePoint: 1.5 };
 
+/** When a running block must shrink, the lift that opens a day is the last to go. */
+export const KEPT_LEAD = 15;
+
 /** What a newly allowed exercise must add before it takes the place of a kept one. */
-export const DISPLACEMENT_MARGIN = 3;
+export const DISPLACEMENT_MARGIN = 1.5;
