@@ -1,6 +1,7 @@
 import { catalogue } from '@/data/seed';
 import { applySetup } from '@/domain/plan/apply-setup';
 import { AREAS } from '@/domain/catalogue/vocabulary';
+import { agendaFor } from '@/domain/schedule/today';
 import { nextSession, sessionsOf } from '@/domain/training/sessions';
 import { startWorkout } from '@/domain/workout/lifecycle';
 import { contextAt } from '@/tests/support/context';
@@ -73,6 +74,17 @@ test('a rest day offers recovery, and a quiet way to train anyway', async ({ pag
   await button(page, 'Back').click();
   await button(page, 'Train anyway').click();
   await expect(page).toHaveURL(/\/workout$/);
+});
+
+test('after catching up, Home recommends rest first and says why', async ({ page }) => {
+  // Monday's session a day late, for a goal that works the same muscles again on Wednesday.
+  const caughtUp = catalogue.archetypes
+    .map(({ id }) => playSession(trainingWith({ archetypeId: id }), '2027-01-05'))
+    .find((training) => agendaFor(training, contextAt('2027-01-06')).kind === 'restFirst');
+  await openAt(page, '2027-01-06T10:00', caughtUp);
+  await expect(heading(page, 'Rest first')).toBeVisible();
+  await expect(page.getByText(/A day of rest first/)).toBeInViewport();
+  await expect(button(page, 'Train anyway')).toBeVisible();
 });
 
 test('a running workout is resumed, and holds back a new block', async ({ page }) => {

@@ -2,7 +2,7 @@ import { shortList, singlesOf } from '@/components/setup/wording';
 import { Notice, Txt } from '@/components/ui';
 import { AREA_LABELS, PATTERN_LABELS } from '@/domain/catalogue/labels';
 import { unique } from '@/domain/common/lists';
-import { listOf } from '@/domain/common/words';
+
 import { AREA_BLOCKS } from '@/domain/safety/areas';
 import type { Training } from '@/domain/training/types';
 import { answersFrom } from '@/store/setup-answers';
@@ -37,7 +37,7 @@ export function PlanNotes({ training: { profile, block } }: { training: Training
     <Notice
       tint="done"
       icon="shield-checkmark"
-      title={`Built around your ${listOf(areas) || 'choices'}`}
+      title={`Built around your ${shortList(areas) || 'choices'}`}
       text={leftOut.length > 0 ? `Left out: ${shortList(leftOut, MOST_NAMED)}.` : undefined}
     >
       {notes}

@@ -12,6 +12,7 @@ interface Props {
 }
 
 export function WeekTabs({ weeks, shown, onChange }: Props) {
+  const sets = shown.sessions.flatMap(countedSets).length;
   return (
     <>
       <Segmented
@@ -25,12 +26,14 @@ export function WeekTabs({ weeks, shown, onChange }: Props) {
         value={shown.index}
         onChange={onChange}
       />
-      <Txt variant="small" tone="muted">
-        <Txt variant="label" testID="week-sets">
-          {counted(shown.sessions.flatMap(countedSets).length, 'set')}.
-        </Txt>{' '}
-        {WEEK_PURPOSE[shown.type]}
-      </Txt>
+      {sets > 0 && (
+        <Txt variant="small" tone="muted">
+          <Txt variant="label" testID="week-sets">
+            {counted(sets, 'set')}.
+          </Txt>{' '}
+          {WEEK_PURPOSE[shown.type]}
+        </Txt>
+      )}
     </>
   );
 }
