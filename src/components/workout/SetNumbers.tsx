@@ -71,7 +71,7 @@ export function SetNumbers({ current, onType, onPlates, onStartHold }: Props) {
       <NumberStepper
         testID="reps"
         text={String(reps)}
-        size={loaded ? sizes.reps : sizes.loneReps}
+        size={!loaded ? sizes.loneReps : timed ? sizes.load : sizes.reps}
         caption={`${counts} · aim for ${low === high ? low : `${low}–${high}`}`}
         labels={{
           value: `${capitalise(counts)}, ${reps}`,

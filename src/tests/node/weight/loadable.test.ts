@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { catalogue } from '@/data/seed';
 import { DEFAULT_SETUP } from '@/domain/training/profile';

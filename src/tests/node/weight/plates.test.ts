@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sumOf } from '@/domain/common/lists';
 import { DEFAULT_SETUP } from '@/domain/training/profile';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applySetup } from '@/domain/plan/apply-setup';
 import { parseLoad, parseReps } from '@/domain/weight/parse';

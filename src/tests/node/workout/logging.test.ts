@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { catalogue } from '@/data/seed';
 import { applySetup } from '@/domain/plan/apply-setup';
