@@ -78,6 +78,13 @@ export const reportPain =
     const { workout } = training;
     if (!workout) return training;
     const { exerciseId, area, severity } = pain;
+    const last = training.painReports.at(-1);
+    const secondTap =
+      last?.sessionId === workout.sessionId &&
+      last.exerciseId === exerciseId &&
+      last.area === area &&
+      last.severity === severity;
+    if (secondTap) return training;
     const report = {
       id: context.newId(),
       sessionId: workout.sessionId,

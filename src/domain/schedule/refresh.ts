@@ -16,7 +16,7 @@ const closeForgottenWorkout: Rule = (training, context) => {
   const since = session && lastActivity(session);
   if (!since || Math.abs(secondsBetween(since, context.now)) < LONGEST_PAUSE_SECONDS)
     return training;
-  const closed = closeWorkout(training, context);
+  const closed = settle(closeWorkout(training, context), context);
   if (!session.items.some(isLogged)) return closed;
   const message = `${session.name} is saved with the sets you logged: it was still open after 12 hours.`;
   return withReasons(closed, [{ kind: 'reflow', message, exerciseIds: [] }], context);

@@ -11,16 +11,19 @@ export interface StripDay {
 }
 
 /** Monday to Sunday around today. A workout stands under the day it was really done. */
-export function weekStrip({ block, lastTrainedOn }: Training, today: LocalDate): StripDay[] {
+export function weekStrip({ block, lifts }: Training, today: LocalDate): StripDay[] {
   const monday = onOrBefore(today, 1);
   const sessions = sessionsOf(block);
+  // The lifts remember the last workouts of the block before.
+  const trained = new Set([
+    ...sessions.filter(({ status }) => status === 'done').map(({ loggedOn }) => loggedOn),
+    ...Object.values(lifts).flatMap(({ recent }) => recent.map(({ loggedOn }) => loggedOn)),
+  ]);
+  const waiting = sessions.filter((session) => isUnfinished(session) && session.items.length > 0);
   return MONDAY_FIRST.map((weekday, offset) => {
     const date = plusDays(monday, offset);
-    const done =
-      date === lastTrainedOn ||
-      sessions.some(({ status, loggedOn }) => status === 'done' && loggedOn === date);
-    const planned =
-      date >= today && sessions.some((session) => isUnfinished(session) && session.date === date);
+    const done = trained.has(date);
+    const planned = date >= today && waiting.some((session) => session.date === date);
     return {
       date,
       weekday,

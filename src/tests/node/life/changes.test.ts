@@ -119,6 +119,11 @@ describe('pain', () => {
     expect(plannedIds(after)).toContain(exerciseId);
   });
 
+  test('reported twice by a double tap is saved once', () => {
+    const once = report(2);
+    expect(reportPain({ exerciseId, area: 'knee', severity: 2 })(once, context)).toBe(once);
+  });
+
   test('from severity 3 keeps the area out of later sessions until the user answers', () => {
     const asked = report(3);
     expect([pendingInjuryAreas(asked.profile), plannedIds(asked).filter(hurtsKnee)]).toEqual([

@@ -153,6 +153,12 @@ describe('what Home offers', () => {
   });
 });
 
+test("the week strip keeps the last block's workouts after a new one starts", () => {
+  const next = trainingWith({ previous: playWeek(trainingWith(), 1), on: '2027-01-09' });
+  const done = weekStrip(next, '2027-01-09').filter(({ mark }) => mark === 'done');
+  expect(done.map(({ weekday }) => weekday)).toEqual([1, 3, 5]);
+});
+
 describe.each([
   ['Asia/Kolkata', '2027-01-03T19:25:00Z'],
   ['America/Los_Angeles', '2027-01-05T07:30:00Z'],
