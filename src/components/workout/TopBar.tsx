@@ -17,6 +17,16 @@ interface Props {
   onPain: () => void;
 }
 
+interface MarkProps {
+  state: 'toDo' | 'current' | 'logged' | 'skipped';
+  startsExercise: boolean;
+}
+
+// Its own component with plain props, so that a logged set redraws two marks and not thirty.
+function SetMark({ state, startsExercise }: MarkProps) {
+  return <View style={[styles.set, styles[state], startsExercise && styles.firstSet]} />;
+}
+
 export function TopBar({ session, title, current, onLeave, onOverview, onPain }: Props) {
   const { items } = session;
   const logged = items.filter(isLogged).length;
@@ -53,15 +63,18 @@ export function TopBar({ session, title, current, onLeave, onOverview, onPain }:
         style={styles.sets}
       >
         {items.map((set, index) => (
-          <View
+          <SetMark
             key={index}
-            style={[
-              styles.set,
-              index > 0 && items[index - 1]?.exerciseId !== set.exerciseId && styles.firstSet,
-              isLogged(set) && styles.logged,
-              set.skipped && styles.skipped,
-              index === current && styles.current,
-            ]}
+            state={
+              index === current
+                ? 'current'
+                : isLogged(set)
+                  ? 'logged'
+                  : set.skipped
+                    ? 'skipped'
+                    : 'toDo'
+            }
+            startsExercise={index > 0 && items[index - 1]?.exerciseId !== set.exerciseId}
           />
         ))}
       </View>
@@ -85,7 +98,8 @@ const styles = StyleSheet.create({
     borderColor: colors.navyBorder,
   },
   sets: { flexDirection: 'row', gap: 2 },
-  set: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.navyBorder },
+  set: { flex: 1, height: 4, borderRadius: 2 },
+  toDo: { backgroundColor: colors.navyBorder },
   firstSet: { marginLeft: space.xs },
   logged: { backgroundColor: colors.coralOnNavy },
   skipped: { backgroundColor: colors.navyRaised },
