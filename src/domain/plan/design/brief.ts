@@ -1,5 +1,5 @@
 import type { Archetype, Catalogue, Exercise } from '@/domain/catalogue/types';
-import { MUSCLES, type Level, type Muscle } from '@/domain/catalogue/vocabulary';
+import { MUSCLES, type Level, type Muscle, type Pattern } from '@/domain/catalogue/vocabulary';
 import { sumOf } from '@/domain/common/lists';
 import { CEILING, warmUpSeconds } from '@/domain/plan/budget';
 import { isAllowed } from '@/domain/safety/filter';
@@ -13,6 +13,8 @@ const MINUTES_WORTH_FILLING: Record<Level, number> = { new: 90, some: 150, exper
 
 /** A goal wants a family of lifts when its muscles have this much of the work. */
 const WANTED_SHARE = 0.05;
+
+const DEFINING_PATTERNS = 4;
 
 /** What follows from a request, before any exercise is chosen. */
 export interface Brief {
@@ -97,6 +99,10 @@ export function briefFor(request: DesignRequest, catalogue: Catalogue): Brief {
 /** The lifts that a strength goal builds its days around. */
 export const practisedIds = ({ style, signatureExerciseIds }: Archetype): string[] =>
   style === 'strength' ? signatureExerciseIds.slice(0, PRACTISED_LIFTS) : [];
+
+/** The patterns without which a goal is not the same. */
+export const definingPatterns = ({ preferredPatterns }: Archetype): Pattern[] =>
+  preferredPatterns.slice(0, DEFINING_PATTERNS);
 
 /** The week is a circle: Saturday touches Sunday. */
 export const areAdjacent = (a: number, b: number): boolean =>

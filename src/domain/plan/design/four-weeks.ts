@@ -3,14 +3,14 @@ import type { Slot } from '@/domain/training/types';
 
 import { budgetRoom, placementsOf, SET_LIMITS, type Draft, type Placement } from './draft';
 import { place, remove } from './gain';
+import { PRIORITY } from './weights';
 
 const KIND_ORDER = { compound: 0, isolation: 1, trunk: 2 };
 
-/** Jumps need fresh legs, and a lift with more sets is the day's real work. */
 const urgency = ({ option, sets }: Placement) =>
   option.priority +
-  (option.exercise.pattern === 'jump' ? 10 : 0) +
-  (sets >= SET_LIMITS.mainLift ? 1.5 : 0);
+  (option.exercise.pattern === 'jump' ? PRIORITY.jump : 0) +
+  (sets >= SET_LIMITS.mainLift ? PRIORITY.mainSets : 0);
 
 /** Compounds, led by the one that serves the goal most; then isolation; then the trunk. */
 export const bySessionOrder = (a: Placement, b: Placement): number =>

@@ -1,14 +1,14 @@
 import type { Equipment } from '@/domain/catalogue/equipment';
-import { AREA_LABELS, MUSCLE_LABELS } from '@/domain/catalogue/labels';
+import { AREA_LABELS, MUSCLE_LABELS, PATTERN_LABELS } from '@/domain/catalogue/labels';
 import type { Exercise } from '@/domain/catalogue/types';
-import type { Muscle } from '@/domain/catalogue/vocabulary';
+import type { Muscle, Pattern } from '@/domain/catalogue/vocabulary';
 import { sumOf, unique } from '@/domain/common/lists';
 import { listOf } from '@/domain/common/words';
 import { isAllowed } from '@/domain/safety/filter';
 import type { InjuryRule } from '@/domain/training/types';
 
 import { FAMILIES, FAMILY_OF_PATTERN, worksDirectly, type Region } from './body-map';
-import type { Brief } from './brief';
+import { definingPatterns, type Brief } from './brief';
 import { placementsOf, type Draft } from './draft';
 
 // What the goal wanted and the week lacks, with the cause of each.
@@ -36,6 +36,7 @@ interface Gap {
   cause: (typeof CAUSES)[number];
   rule?: InjuryRule;
   family?: Region;
+  pattern?: Pattern;
   muscle?: Muscle;
 }
 
@@ -59,7 +60,7 @@ export function mainObstacle(exercises: readonly Exercise[], brief: Brief): Inju
 /** Opens a sentence on what these rules keep out. */
 export function protecting(rules: readonly InjuryRule[]): string {
   const parts = unique(rules.flatMap(({ area }) => (area === 'other' ? [] : AREA_LABELS[area])));
-  if (parts.length === 0) return 'Without the movements that you avoid';
+  if (parts.length === 0) return 'As you asked to avoid some movements';
   const avoided = rules.some(({ area }) => area === 'other')
     ? ', and leave out what you avoid'
     : '';
@@ -85,6 +86,14 @@ function gapsOf(draft: Draft): Gap[] {
     return [{ ...whyRuledOut(belongs, brief), family }];
   });
 
+  const patterns = definingPatterns(brief.archetype).flatMap((pattern): Gap[] => {
+    const belongs = (exercise: Exercise) => exercise.pattern === pattern;
+    const isTold = families.some(({ family }) => family === FAMILY_OF_PATTERN[pattern]);
+    if (isTold || brief.allowed.some(belongs)) return [];
+    const gap = whyRuledOut(belongs, brief);
+    return gap.cause === 'injury' ? [{ ...gap, pattern }] : [];
+  });
+
   const total = sumOf(tallies, ({ build }) => build);
   const muscles = tallies.flatMap(({ muscle, share, build }): Gap[] => {
     if (share < EXPECTED_SHARE) return [];
@@ -103,7 +112,7 @@ function gapsOf(draft: Draft): Gap[] {
     // Work as a helper is enough for a lesser muscle that only lost out to others.
     return build === 0 || leads ? [{ cause: 'time', muscle }] : [];
   });
-  return [...families, ...muscles];
+  return [...families, ...patterns, ...muscles];
 }
 
 function sentence(cause: Gap['cause'], gaps: readonly Gap[], brief: Brief): string {
@@ -115,7 +124,11 @@ function sentence(cause: Gap['cause'], gaps: readonly Gap[], brief: Brief): stri
   const families = gaps.flatMap(({ family }) => family ?? []);
   const muscles = gaps.flatMap(({ muscle }) => muscle ?? []);
   const less = `less work for your ${musclesText(muscles)}`;
-  if (families.length === 0) return `${opening}, there is ${less} than this goal asks for.`;
+  const movements = [
+    ...families.flatMap((family) => FAMILY_WORDS[family]),
+    ...gaps.flatMap(({ pattern }) => (pattern ? PATTERN_LABELS[pattern].split(' and ') : [])),
+  ];
+  if (movements.length === 0) return `${opening}, there is ${less} than this goal asks for.`;
 
   const { equipment } = brief.request.limits;
   const lacksOnlyPullingKit =
@@ -124,10 +137,7 @@ function sentence(cause: Gap['cause'], gaps: readonly Gap[], brief: Brief): stri
     !PULLING_KIT.some((item) => equipment.includes(item));
   const lack = lacksOnlyPullingKit
     ? 'Without a bar, band or weights there is little pulling'
-    : `${opening}, there are no ${listOf(
-        families.flatMap((family) => FAMILY_WORDS[family]),
-        'or',
-      )}`;
+    : `${opening}, the plan has no ${listOf(movements, 'or')}`;
   return muscles.length > 0 ? `${lack}, and ${less}.` : `${lack}.`;
 }
 

@@ -54,7 +54,7 @@ function timeNotes(draft: Draft): string[] {
   const limit =
     draft.options.filter(({ exercise }) => exercise.tier < 3).length < NARROW_CHOICE
       ? 'few exercises are left to choose from'
-      : 'more sets would be more than you can recover from in a week';
+      : 'the week already holds as much work as suits this goal at your level';
   const minutesOf = (day: DraftDay) => (day.seconds + warmUpSeconds(brief.sessionMinutes)) / 60;
   const about = unique(
     [Math.min, Math.max].map((end) => 5 * Math.round(end(...used.map(minutesOf)) / 5)),

@@ -20,6 +20,7 @@ import {
   resize,
   valueOf,
 } from './moves';
+import { WEEK } from './weights';
 
 /** The search stops after weighing this many options. A count, not a clock, keeps it repeatable. */
 const EFFORT = { usual: 8000, flawed: 11000 };
@@ -65,8 +66,8 @@ function isFlawed(draft: Draft): boolean {
 const hasEffortLeft = (draft: Draft) =>
   draft.effort < EFFORT.usual || (draft.effort < EFFORT.flawed && isFlawed(draft));
 
-/** How well an exercise that is not on a day would sit there. */
-export const fitOn = (draft: Draft, day: DraftDay, option: Option): number =>
+/** A rough guess at how well an exercise would sit on a day. Emptier days break ties. */
+const fitOn = (draft: Draft, day: DraftDay, option: Option): number =>
   day.placements.some((other) => other.option === option)
     ? -Infinity
     : dayGain(draft, day, option) + clashOf(day, option) / 2 - day.seconds / 1000;
@@ -81,7 +82,8 @@ function rethinkAll(draft: Draft): void {
 function bringInMissed(draft: Draft): void {
   const { wantsFrequency } = draft.brief;
   const missOf = (option: Option) =>
-    weekGain(option) + (option.worksTopMuscle && wantsFrequency && draft.topMuscleDays < 2 ? 5 : 0);
+    weekGain(option) +
+    (option.worksTopMuscle && wantsFrequency && draft.topMuscleDays < 2 ? WEEK.frequency / 2 : 0);
   const missed = draft.options
     .filter((option) => missOf(option) > SORELY_MISSED)
     .sort((a, b) => missOf(b) - missOf(a))

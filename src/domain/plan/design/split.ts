@@ -16,6 +16,9 @@ const SPLITS: { side: Region[]; favour: number }[] = [
 const HARD_DAYS: Record<Level, number> = { new: 4, some: 5, experienced: 6 };
 const SPARE_BELOW = 0.75;
 
+/** The half with the goal's first muscle goes first, unless it is this far short of half the work. */
+const GOAL_SIDE_LEAD = 0.15;
+
 /** The place of a day in its run of consecutive days, from 0. */
 function placeInRun(day: DraftDay): number {
   const before = day.neighbours.find((other) => (other.weekday + 1) % 7 === day.weekday);
@@ -37,7 +40,9 @@ export function assignThemes(draft: Draft): void {
   );
   const rest = REGIONS.filter((region) => !side.includes(region));
   // The half that holds the goal gets the odd day out.
-  const leads = side.some((region) => region === REGION_OF_MUSCLE[draft.top.muscle]) ? 0.15 : -0.15;
+  const leads = side.some((region) => region === REGION_OF_MUSCLE[draft.top.muscle])
+    ? GOAL_SIDE_LEAD
+    : -GOAL_SIDE_LEAD;
   const [first, second] = workIn(side) / total + leads >= 0.5 ? [side, rest] : [rest, side];
   const { experience, fillsTime, workSeconds } = draft.brief;
   const hasTimeToSpare =

@@ -3,7 +3,7 @@
 
 /** An exercise on its own. */
 export const MERIT = {
-  tier: { 1: 0, 2: -1.2, 3: -5 },
+  tier: { 1: 0, 2: -1.2, 3: -6.5 },
   loadedCompound: 0.5,
   /** A bar can be loaded furthest. For a beginner it counts against, as the hardest to learn. */
   barbell: 0.3,
@@ -12,7 +12,7 @@ export const MERIT = {
   /** Bodyweight or a band, where the same pattern can be done with weights. */
   standIn: -4.5,
   /** The same, where only a kindred pattern can. */
-  partStandIn: -3,
+  partStandIn: -4,
   /** For each level that the person is past an unloaded exercise; more when a harder one is open. */
   easy: -0.4,
   tooEasy: -1.8,
@@ -32,16 +32,19 @@ export const MERIT = {
   perSideWhenShort: -2,
   /** Aimed straight at the muscle that a specialised goal is about. */
   speciality: 1.3,
-  /** A pattern that the goal does not list. */
+  /** A pattern that the goal does not list: a basic lift or trunk work, another compound, isolation. */
   otherPattern: -0.5,
   otherAccessory: -1.8,
+  otherIsolation: -2.3,
   /** A compound for a muscle that the goal does not name. */
   offGoal: -1.5,
-  otherIsolation: -2.3,
+  /** Isolation for a muscle that the goal barely names, or does not name. */
   minorIsolation: -5,
   filler: -8,
+  /** An exercise that the person has outgrown, and its harder variant. */
   outgrown: -12,
   nextStep: 3,
+  /** An exercise of the last block. */
   earlierMainLift: 1.5,
   earlierAccessory: -2,
 };
@@ -87,15 +90,17 @@ export const DAY = {
   noMainLift: -9,
   /** A strength goal opens the day with one of its lifts. */
   opensWithPractice: 5,
+  /** Work for the half of the body that the day leaves to others. */
   offTheme: -6,
   /** On a day for the whole body, two lifts for the same half of it. */
   sameHalf: -0.4,
+  /** Each pair of exercises that are alike, from least to most. */
   secondTrunk: -1.5,
   sameFamily: -1.2,
   samePattern: -2.5,
+  nearDuplicate: -9,
   /** A loaded compound on a light day. */
   heavyOnLightDay: -6,
-  nearDuplicate: -9,
   /** A barbell squat or hinge on the day next to another. */
   spineTwice: -35,
   /** Each minute used, up to the day's part of the week's work; less where time is plentiful. */
@@ -111,6 +116,8 @@ export const SETS = {
   thinSignature: -3,
   /** And again for a lift that a strength goal practises. */
   thinPractice: -4,
+  /** A beginner loses only this part of those. */
+  beginnerPart: 1 / 3,
   /** Three sets of a signature lift, which is worth four. */
   shortOfFour: -0.7,
   /** A third set where two are preferred. */
@@ -120,6 +127,21 @@ export const SETS = {
   longUnloaded: -2.5,
   /** Four sets for a beginner, or of trunk work or a last resort: only when little else is left. */
   overlong: -5,
+};
+
+/** What moves an exercise towards the start of its session, among those of its kind. */
+export const PRIORITY = {
+  /** Jumps need fresh legs. */
+  jump: 10,
+  practised: 3,
+  signature: 2,
+  goalMuscle: 2,
+  /** A lift with three sets or more is the day's real work. */
+  mainSets: 1.5,
+  preferredPattern: 1,
+  barbell: 1,
+  heavy: 1,
+  perSide: -0.5,
 };
 
 /** A week that misses one of the aims in `flaws.ts`: a price for missing, and one for how far. */

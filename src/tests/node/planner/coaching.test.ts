@@ -33,8 +33,10 @@ describe.each(GENERAL_GOALS)('a %s goal', (archetypeId) => {
   });
 
   test('bad lower back, full gym, 3 x 30: supported and machine work', () => {
-    const lifts = liftsIn(
-      designFor({ archetypeId, sessionMinutes: 30, injuries: [injury('lowerBack')] }),
+    const design = designFor({ archetypeId, sessionMinutes: 30, injuries: [injury('lowerBack')] });
+    const lifts = liftsIn(design);
+    expect(design.notes[0]).toMatch(
+      /^To protect your lower back, the plan has no deadlifts or hinges/,
     );
     expect(lifts.flatMap(({ stress }) => stress).join()).not.toMatch(/spinalLoad|bentOver/);
     expect(lifts.filter(({ implement }) => implement === 'machine').length).toBeGreaterThanOrEqual(
@@ -78,7 +80,7 @@ describe.each(GENERAL_GOALS)('a %s goal', (archetypeId) => {
     expect(light.map(({ weekday }) => weekday)).toEqual([3, 6]);
     expect(liftsIn({ days: light }).map(({ sets }) => sets[1])).not.toContain(3);
     expect(notes.join(' ')).toMatch(
-      /of your 75 minutes: .*recover.*Wednesday and Saturday are light days/,
+      /of your 75 minutes: .*your level.*Wednesday and Saturday are light days/,
     );
   });
 });
@@ -125,7 +127,7 @@ test.each([[[1, 2, 3, 4, 5]], [[1, 2, 4, 5, 6]], [[0, 1, 3, 4, 5]]])(
 test('upper body, bad shoulder, 3 x 45: the shortfall is explained, and there is no filler', () => {
   const design = designFor({ archetypeId: 'upper-body', injuries: [injury('shoulder')] });
   expect(design.notes[0]).toMatch(
-    /^To protect your shoulder, there are no presses, .*chest and shoulders/,
+    /^To protect your shoulder, the plan has no presses, .*chest and shoulders/,
   );
   const isFiller = (lift) =>
     lift.tier === 3 || ['forearms', 'calves', 'adductors'].includes(lift.muscles[0].muscle);
