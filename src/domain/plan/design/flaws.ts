@@ -39,7 +39,7 @@ function shapeFlaws({ tallies, top, brief }: Draft): number {
   for (const { build, share } of tallies) overlap += build < share * total ? build / total : share;
   return (
     priceOf(focus, FLAW.perSet) +
-    priceOf(excess, FLAW.perSet) +
+    FLAW.grave * priceOf(excess, FLAW.perSet) +
     priceOf(100 * (OVERLAP - overlap), FLAW.perSharePoint)
   );
 }
@@ -57,7 +57,7 @@ export function flawsOf(draft: Draft): number {
   return (
     (brief.canFocus ? shapeFlaws(draft) : 0) +
     (brief.canPull
-      ? 2 * priceOf(draft.press * PULL_TO_PRESS - draft.pull - 1e-9, FLAW.perSet)
+      ? FLAW.grave * priceOf(draft.press * PULL_TO_PRESS - draft.pull - 1e-9, FLAW.perSet)
       : 0) +
     (brief.fillsTime ? priceOf(idleMinutes(draft), FLAW.perMinute) : 0)
   );

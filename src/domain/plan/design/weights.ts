@@ -145,7 +145,14 @@ export const PRIORITY = {
 };
 
 /** A week that misses one of the aims in `flaws.ts`: a price for missing, and one for how far. */
-export const FLAW = { missed: 7, perSet: 2.5, perMinute: 0.8, perSharePoint: 1.5 };
+export const FLAW = {
+  missed: 7,
+  perSet: 2.5,
+  perMinute: 0.8,
+  perSharePoint: 1.5,
+  /** Too little pulling, or a lesser muscle rivalling the first, costs this many times as much. */
+  grave: 2,
+};
 
 /** When a running block must shrink, the lift that opens a day is the last to go. */
 export const KEPT_LEAD = 15;
