@@ -7,7 +7,6 @@ import { MAX_TEXT_SCALE, useSizes } from './sizes';
 
 export interface Action {
   title: string;
-  label?: string;
   /** Without it the button is disabled. */
   onPress?: () => void;
 }
@@ -16,6 +15,19 @@ export interface MainAction extends Action {
   icon?: IconName;
   /** Grey, for an action that the user is not being urged to take. */
   calm?: boolean;
+}
+
+function OtherButton({ title, onPress }: Action) {
+  return (
+    <Button
+      title={title}
+      kind="secondary"
+      compact
+      disabled={!onPress}
+      onPress={onPress}
+      style={styles.other}
+    />
+  );
 }
 
 /** The foot of the player. The main button stays one element, so a screen reader keeps its place. */
@@ -35,14 +47,7 @@ export function Controls({ main, others }: { main: MainAction; others: Action[] 
       </Touch>
       <View style={styles.others}>
         {others.map((action) => (
-          <Button
-            key={action.title}
-            {...action}
-            kind="secondary"
-            compact
-            disabled={!action.onPress}
-            style={styles.other}
-          />
+          <OtherButton key={action.title} {...action} />
         ))}
       </View>
     </View>

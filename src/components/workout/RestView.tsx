@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Touch, Txt } from '@/components/ui';
@@ -93,7 +94,7 @@ function NextSet({ current, onType, onPlates }: Pick<Props, 'current' | 'onType'
   );
 }
 
-export function RestView({ rest, logged, onCorrect, ...next }: Props) {
+function RestDetails({ logged, onCorrect, ...next }: Omit<Props, 'rest'>) {
   const result =
     logged &&
     describeSets(
@@ -102,12 +103,7 @@ export function RestView({ rest, logged, onCorrect, ...next }: Props) {
       next.current.profile.units,
     );
   return (
-    <View style={styles.rest}>
-      <Ring
-        caption="Rest"
-        total={rest.seconds}
-        secondsLeftAt={(nowMs) => restSecondsLeft(rest, nowMs)}
-      />
+    <View style={styles.details}>
       <View style={styles.row}>
         <AdjustButton seconds={-REST_STEP_SECONDS} />
         <Touch label={`Edit the last set, ${result}`} onPress={onCorrect} style={styles.correct}>
@@ -126,8 +122,25 @@ export function RestView({ rest, logged, onCorrect, ...next }: Props) {
   );
 }
 
+export function RestView({ rest, ...details }: Props) {
+  // The clock answers the tap, and what is under it follows a frame later.
+  const detailed = useDeferredValue(true, false);
+  const { aboveRing } = useSizes();
+  return (
+    <View style={[styles.rest, { paddingTop: aboveRing }]}>
+      <Ring
+        caption="Rest"
+        total={rest.seconds}
+        secondsLeftAt={(nowMs) => restSecondsLeft(rest, nowMs)}
+      />
+      {detailed && <RestDetails {...details} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  rest: { flexGrow: 1, justifyContent: 'space-evenly' },
+  rest: { flexGrow: 1 },
+  details: { flexGrow: 1, justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1 },
   adjust: { minWidth: '25%', borderWidth: 0, paddingHorizontal: space.sm },

@@ -31,6 +31,7 @@ export function useSizes() {
     loneReps: between(140, 210),
     clock: between(84, 124),
     ring: Math.min(width, between(182, 280)),
+    aboveRing: between(10, 16),
     plate: between(44, 84),
     next: between(28, 46),
     stepWidth: between(52, 56),
