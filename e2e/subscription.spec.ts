@@ -98,7 +98,7 @@ test('the test store moves between trial, paid and lapsed, and restores', async 
   await expect(text(page, 'Your subscription is restored')).toBeVisible();
 });
 
-test('deleting all data ends the subscription and leaves no record of it', async ({ page }) => {
+test('deleting all data leaves no record of the subscription', async ({ page }) => {
   await open(page, '/settings');
   await radio(page, 'Paid').click();
   await expect(text(page, 'Subscribed')).toBeVisible();

@@ -9,15 +9,12 @@ import { entitlementRoutes } from './modules/entitlement/routes';
 import { healthRoutes } from './modules/health/routes';
 
 const BODY_LIMIT_BYTES = 20 * 1024;
-/** Just under the 10 s that the app waits. */
-const DEADLINE_MS = 9500;
 
 export async function buildApp(settings: Settings, stores: Stores, log: LogStream) {
   const app = Fastify({
     logger: loggerFor(log),
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: DEADLINE_MS,
-    handlerTimeout: DEADLINE_MS,
+    requestTimeout: settings.DEADLINE_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
   });
   await app.register(rateLimit, { max: settings.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
@@ -39,6 +36,6 @@ export async function buildApp(settings: Settings, stores: Stores, log: LogStrea
   const db = await openDatabase(settings);
   app.addHook('onClose', () => db.destroy());
   healthRoutes(app, db, stores);
-  entitlementRoutes(app, db, stores);
+  entitlementRoutes(app, db, stores, settings.DEADLINE_MS);
   return app;
 }

@@ -56,7 +56,15 @@ test('a store that never answers is given up on', async (t) => {
     purchase.answerWith('silence');
     assertError(await impatient.verify(platform, purchase.receipt), 'unavailable');
   }
-  assert.doesNotMatch(impatient.logs.join(''), /HANDLER_TIMEOUT/);
+  // It was each store's own timeout, not the request's deadline.
+  assert.doesNotMatch(impatient.logs.join(''), /p-timeout/);
+});
+
+test('a check that hangs for any other reason ends at the deadline', async (t) => {
+  const stuck = await startServer({ ios: () => new Promise(() => {}) }, { DEADLINE_MS: '100' });
+  t.after(stuck.close);
+  assertError(await stuck.verify('ios', 'receipt'), 'unavailable');
+  assert.match(stuck.logs.join(''), /p-timeout/);
 });
 
 test('a store without credentials is unavailable, and the other still works', async (t) => {

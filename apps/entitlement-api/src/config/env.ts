@@ -30,6 +30,7 @@ const serverSchema = z.object({
   RATE_LIMIT_PER_MINUTE: whole(1, 1e9).default(120),
   // The app gives up after 10 s, and Google can take two calls: one to sign in, one to ask.
   STORE_TIMEOUT_MS: whole(1, 9000).default(4000),
+  DEADLINE_MS: whole(1, 60_000).default(9500),
 });
 
 const appleSchema = z.object({

@@ -43,7 +43,12 @@ export async function post(url: string, body: unknown, headers: Record<string, s
 /** The real server on a loopback port, with a database of its own. */
 export async function startServer(stores: Stores, env: Record<string, string> = {}) {
   const database = await emptyDatabase();
-  const settings = readSettings({ ...database.env, RATE_LIMIT_PER_MINUTE: '10000', ...env });
+  const settings = readSettings({
+    ...database.env,
+    RATE_LIMIT_PER_MINUTE: '10000',
+    DEADLINE_MS: '60000',
+    ...env,
+  });
   const logs: string[] = [];
   const app = await buildApp(settings, stores, { write: (line) => logs.push(line) });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { accessAt, entitlementFrom, isActive, withClockReading } from '@/domain/entitlement/access';
 import { describeOffer } from '@/domain/entitlement/wording';

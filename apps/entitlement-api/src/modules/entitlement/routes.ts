@@ -1,8 +1,9 @@
 import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
 import type { Knex } from 'knex';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
-import type { Stores } from './grant';
+import type { Stores, VerifyReceipt } from './grant';
 import { saveEntitlement } from './repository';
 
 // Strict, so that nothing else about a user can be sent here by mistake.
@@ -12,7 +13,19 @@ const requestSchema = z.strictObject({
   receipt: z.string().regex(/^[!-~]{1,16384}$/, 'must be 1 to 16384 visible ASCII characters'),
 });
 
-export function entitlementRoutes(app: FastifyInstance, db: Knex, stores: Stores) {
+export function entitlementRoutes(
+  app: FastifyInstance,
+  db: Knex,
+  stores: Stores,
+  deadlineMs: number,
+) {
+  async function verifyAndSave(verify: VerifyReceipt, receipt: string, installId: string) {
+    const answer = await verify(receipt);
+    if (answer.kind === 'verified')
+      await saveEntitlement(db, installId, answer.token, answer.grant);
+    return answer;
+  }
+
   const handler: RouteHandlerMethod = async (request, reply) => {
     const body = requestSchema.safeParse(request.body);
     if (!body.success) {
@@ -29,12 +42,14 @@ export function entitlementRoutes(app: FastifyInstance, db: Knex, stores: Stores
       return reply.code(503).send({ error: 'unavailable', message });
     }
 
-    const answer = await verify(receipt);
+    // Fastify's own `handlerTimeout` does not fire once a POST's body has been read.
+    const answer = await pTimeout(verifyAndSave(verify, receipt, installId), {
+      milliseconds: deadlineMs,
+    });
     if (answer.kind === 'refused') {
       request.log.info({ platform, reason: answer.reason }, 'receipt refused');
       return reply.code(422).send({ error: 'refused', message: answer.reason });
     }
-    await saveEntitlement(db, installId, answer.token, answer.grant);
     return answer.grant;
   };
 
