@@ -123,6 +123,17 @@ test.describe('for a subscriber', () => {
       page.getByText(`${count('done')} of ${count('done', 'skipped')} workouts done`),
     ).toBeVisible();
 
+    const squatDays = [...history.archive.slice(1), history.training]
+      .flatMap(({ block }) => sessionsOf(block))
+      .filter(({ items }) =>
+        items.some((set) => set.exerciseId === 'back-squat' && set.completedAt),
+      );
+    await page.getByRole('button', { name: /choose another lift/ }).click();
+    await page.getByRole('radio', { name: 'Back squat', exact: true }).click();
+    await page.getByRole('button', { name: 'Show figures: Back squat' }).click();
+    await expect(page.getByRole('dialog').getByRole('listitem')).toHaveCount(squatDays.length);
+    await page.getByRole('button', { name: 'Close' }).click();
+
     await expect(page.getByRole('button', { name: 'Later week' })).toBeDisabled();
     await page.getByRole('button', { name: 'Earlier week' }).click();
     await expect(page.getByText('Week of 28 December 2026')).toBeVisible();

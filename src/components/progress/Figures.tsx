@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Sheet, Txt } from '@/components/ui';
 import { space } from '@/theme';
 
+import { useScreenfulFirst } from './use-screenful-first';
+
 interface Props {
   title: string;
   /** Oldest first, as in the chart. */
@@ -13,6 +15,7 @@ interface Props {
 /** A chart's numbers as a list. */
 export function Figures({ title, rows }: Props) {
   const [open, setOpen] = useState(false);
+  const shown = useScreenfulFirst([...rows].reverse(), open);
   return (
     <>
       <Button
@@ -25,7 +28,7 @@ export function Figures({ title, rows }: Props) {
       {open && (
         <Sheet visible title={title} onClose={() => setOpen(false)}>
           <View role="list" style={styles.list}>
-            {[...rows].reverse().map(({ when, value }) => (
+            {shown.map(({ when, value }) => (
               <View key={when} role="listitem" accessible style={styles.row}>
                 <Txt tone="muted">{when}</Txt>
                 <Txt variant="strong">{value}</Txt>

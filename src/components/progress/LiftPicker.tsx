@@ -5,6 +5,8 @@ import { Icon, Sheet, Touch, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { colors, radius, space } from '@/theme';
 
+import { useScreenfulFirst } from './use-screenful-first';
+
 interface Props {
   ids: string[];
   value: string;
@@ -13,6 +15,7 @@ interface Props {
 
 export function LiftPicker({ ids, value, onChange }: Props) {
   const [open, setOpen] = useState(false);
+  const shown = useScreenfulFirst(ids, open);
   const { name } = catalogue.exercise(value);
   return (
     <>
@@ -29,7 +32,7 @@ export function LiftPicker({ ids, value, onChange }: Props) {
       {open && (
         <Sheet visible title="Choose a lift" onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label="Lifts">
-            {ids.map((id) => (
+            {shown.map((id) => (
               <Touch
                 key={id}
                 role="radio"
