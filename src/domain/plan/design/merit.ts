@@ -74,7 +74,7 @@ function goalFit(exercise: Exercise, { archetype, shareOf }: Brief): number {
 
 /** Rates exercises for one brief. */
 export function meritRater(brief: Brief): (exercise: Exercise) => number {
-  const { allowed, archetype, experience, request } = brief;
+  const { allowed, archetype, catalogue, experience, request } = brief;
   const allowedIds = new Set(allowed.map((exercise) => exercise.id));
   const loadedPatterns = new Set<Pattern>();
   for (const exercise of allowed) if (exercise.loadStep > 0) loadedPatterns.add(exercise.pattern);
@@ -82,9 +82,11 @@ export function meritRater(brief: Brief): (exercise: Exercise) => number {
   const isSignature = ({ id }: Exercise) => archetype.signatureExerciseIds.includes(id);
   const isOpen = (id: string | null) => id !== null && allowedIds.has(id);
 
-  const outgrown = allowed.filter(
-    (exercise) => request.outgrown?.includes(exercise.id) && isOpen(exercise.harderId),
-  );
+  const passedIds = new Set(request.outgrown);
+  // Whoever has outgrown a rung is past those below it too, even any that they skipped.
+  const isPast = ({ id, harderId }: Exercise): boolean =>
+    harderId !== null && (passedIds.has(id) || isPast(catalogue.exercise(harderId)));
+  const outgrown = allowed.filter((exercise) => isOpen(exercise.harderId) && isPast(exercise));
   const outgrownIds = new Set(outgrown.map((exercise) => exercise.id));
   const nextStepIds = new Set(outgrown.map((exercise) => exercise.harderId));
   const earlierIds = idsIn(request.previous ?? [], Infinity);
@@ -93,7 +95,9 @@ export function meritRater(brief: Brief): (exercise: Exercise) => number {
 
   function levelFit(exercise: Exercise): number {
     if (outgrownIds.has(exercise.id)) return MERIT.outgrown;
-    if (nextStepIds.has(exercise.id)) return MERIT.nextStep;
+    // The top of a ladder is no last resort for someone who has climbed to it.
+    if (nextStepIds.has(exercise.id))
+      return MERIT.nextStep + (exercise.tier === 3 ? MERIT.tier[2] - MERIT.tier[3] : 0);
     const isFloorPull = isBarbellHinge(exercise) && exercise.stress.includes('loadedKneeBend');
     if (isFloorPull && !isSignature(exercise)) return MERIT.taxing;
     if (exercise.isBarbell) return level > 0 ? MERIT.barbell : -MERIT.barbell;

@@ -5,11 +5,31 @@ import { capitalise, listOf } from '@/domain/common/words';
 import { mainMuscle, type Region } from './body-map';
 import type { Placement } from './draft';
 
-/** A part of the body is named from this much of a day's sets. */
-const NOTABLE = 0.22;
-const MUCH = 0.36;
+/** Without a compound lift, a half of the body counts from this much of a day's sets. */
+const NOTABLE = 0.3;
+/** How much a set says about its day. */
+const KIND_WEIGHT = { compound: 1.2, isolation: 1, trunk: 0.6 };
+/** Any lesser part is too little of the day to name it. */
+const PARTS_TRIED = 2;
 
-const PART_OF_MUSCLE: Record<Muscle, string> = {
+/** In the order that people say them. */
+const PARTS = [
+  'chest',
+  'back',
+  'shoulders',
+  'arms',
+  'grip',
+  'glutes',
+  'quads',
+  'hamstrings',
+  'thighs',
+  'calves',
+  'core',
+] as const;
+type Part = (typeof PARTS)[number];
+const LEG_LIFTS = ['jump', 'squat', 'hinge', 'lunge'];
+
+const PART_OF_MUSCLE: Record<Muscle, Part> = {
   chest: 'chest',
   lats: 'back',
   upperBack: 'back',
@@ -31,64 +51,64 @@ const MOVEMENT_WORDS: Partial<Record<Pattern, string>> = {
   squat: 'squat',
   lunge: 'lunge',
   hinge: 'hinge',
-  hipThrust: 'glutes',
   jump: 'jump',
-  horizontalPress: 'press',
-  overheadPress: 'overhead',
-  dip: 'dip',
+  horizontalPress: 'push',
+  dip: 'push',
+  overheadPress: 'press',
   row: 'row',
   verticalPull: 'pull',
 };
 
 const partOf = ({ option }: Placement) => PART_OF_MUSCLE[mainMuscle(option.exercise)];
+const movementOf = ({ option }: Placement) => MOVEMENT_WORDS[option.exercise.pattern];
+const setsIn = (work: readonly Placement[]) => sumOf(work, ({ sets }) => sets);
 
-function scopeOf(session: readonly Placement[]): string {
-  const total = sumOf(session, ({ sets }) => sets);
-  const shareOf = (placements: readonly Placement[]) =>
-    sumOf(placements, ({ sets }) => sets) / total;
-  const half = (...regions: Region[]) => {
-    const work = session.filter(
-      ({ option }) => option.kind !== 'trunk' && regions.some((region) => region === option.region),
+function halfOf(session: readonly Placement[], regions: readonly Region[]): Placement[] {
+  const work = session.filter(
+    ({ option }) => option.kind !== 'trunk' && regions.some((region) => region === option.region),
+  );
+  const lifts = work.filter(({ option }) => option.kind === 'compound');
+  if (lifts.length > 0) return lifts;
+  return setsIn(work) >= NOTABLE * setsIn(session) ? work : [];
+}
+
+/** "Chest and back": the part that opens the day, with one of those that it works most. */
+function namesByPart(session: readonly Placement[]): string[] {
+  const weightOf = (part: Part) =>
+    sumOf(
+      session.filter((placement) => partOf(placement) === part),
+      ({ option, sets }) => sets * KIND_WEIGHT[option.kind],
     );
-    const counts =
-      shareOf(work) >= NOTABLE || work.some(({ option }) => option.kind === 'compound');
-    return counts ? work : [];
-  };
-  const lower = half('knee', 'hip');
-  const upper = half('push', 'pull');
-  const partShare = (part: string) =>
-    shareOf(session.filter((placement) => partOf(placement) === part));
-  const parts = unique(session.map(partOf)).sort((a, b) => partShare(b) - partShare(a));
-  const two = parts.slice(0, 2);
-
-  if (parts.length <= 2) return listOf(two);
-  if (lower.length > 0 && upper.length > 0) {
-    const [onlyUpper] = upper.length === 1 && lower.length > 2 ? upper : [];
-    return onlyUpper ? `legs and ${partOf(onlyUpper)}` : 'full body';
-  }
-  if (sumOf(two, partShare) >= 1 - NOTABLE) return listOf(two);
-  const hasMuchCore = partShare('core') > MUCH;
-  if (lower.length > 0) return hasMuchCore ? 'legs and core' : 'lower body';
-  if (upper.length > 0) return hasMuchCore ? 'upper body and core' : 'upper body';
-  return listOf(two);
+  const [lead, ...others] = unique(session.map(partOf));
+  if (others.length === 0) return lead ? [lead] : [];
+  return others
+    .sort((a, b) => weightOf(b) - weightOf(a))
+    .slice(0, PARTS_TRIED)
+    .map((other) => listOf(PARTS.filter((part) => part === lead || part === other)));
 }
 
-function movementsOf(session: readonly Placement[]): string[] {
-  const lifts = session.flatMap(({ option }) => MOVEMENT_WORDS[option.exercise.pattern] ?? []);
-  return unique(lifts.length > 1 ? lifts : [...lifts, ...session.slice(lifts.length).map(partOf)]);
+/** "Hinge and pull" for two lifts, and "Glutes and back" where either is a smaller exercise. */
+function nameForPair(pair: readonly Placement[]): string {
+  const areLifts = pair.every(({ option }) => option.kind === 'compound');
+  return listOf(pair.map((placement) => (areLifts && movementOf(placement)) || partOf(placement)));
 }
 
-/** The first movement, with another if that is what tells the day from those alike. */
-function distinction(session: readonly Placement[], alike: readonly DayToName[]): string | null {
-  const [lead, ...later] = movementsOf(session);
-  const sameLead = alike
-    .map((other) => movementsOf(other.session))
-    .filter(([first]) => first === lead);
-  if (sameLead.length === 0) return lead ?? null;
-  const own = later.find((word) => sameLead.every((words) => !words.includes(word)));
-  const hasTwin = sameLead.some((words) => words.slice(1).join() === later.join());
-  const second = own ?? (hasTwin ? undefined : later[0]);
-  return second ? `${lead} and ${second}` : null;
+/** What a day could truly be called, best first. */
+function namesFor(session: readonly Placement[]): string[] {
+  const lower = halfOf(session, ['knee', 'hip']);
+  const upper = halfOf(session, ['push', 'pull']);
+  if (lower.length > 0 && upper.length > 0)
+    return [
+      ...lower.flatMap((below) => upper.map((above) => nameForPair([below, above]))),
+      'full body',
+    ];
+  const byPart = namesByPart(session);
+  const isBothWays = unique(upper.map(({ option }) => option.region)).length > 1;
+  if (upper.length > 0) return [...byPart, ...(isBothWays ? ['push and pull'] : []), 'upper body'];
+  if (lower.length === 0) return byPart;
+  const opening = lower.slice(0, 2).map(movementOf);
+  const lifts = LEG_LIFTS.filter((lift) => opening.includes(lift));
+  return [...(lifts.length === 2 ? [listOf(lifts)] : []), ...byPart, 'lower body'];
 }
 
 export interface DayToName {
@@ -99,23 +119,14 @@ export interface DayToName {
   name?: string;
 }
 
-/** Names each day for what it works. Days alike are told apart by their first lifts, or a letter. */
+/** Gives each day its best name that the week has not used. A number is the last resort. */
 export function nameDays(days: readonly DayToName[]): string[] {
-  const scopes = days.map(({ session, isLight }) =>
-    capitalise(`${isLight ? 'light ' : ''}${scopeOf(session)}`),
-  );
   const taken = days.map(({ name }) => name);
-  return days.map(({ session, name }, index) => {
+  return days.map(({ session, isLight, name }) => {
     if (name !== undefined) return name;
-    const scope = scopes[index] ?? '';
-    const alike = days.filter((other, at) => at !== index && scopes[at] === scope);
-    const detail = scope.includes(' and ') ? null : distinction(session, alike);
-    const candidates = [
-      ...(alike.length === 0 ? [scope] : []),
-      ...(detail ? [`${scope}: ${detail}`] : []),
-      ...[...'ABCDEFG'].map((letter) => `${scope} ${letter}`),
-    ];
-    const chosen = candidates.find((candidate) => !taken.includes(candidate)) ?? scope;
+    const names = namesFor(session).map((words) => capitalise(isLight ? `light ${words}` : words));
+    const numbered = days.map((_, index) => `${names[0]} ${index + 2}`);
+    const chosen = [...names, ...numbered].find((free) => !taken.includes(free)) ?? '';
     taken.push(chosen);
     return chosen;
   });

@@ -1,8 +1,8 @@
 import type { Exercise } from '@/domain/catalogue/types';
 import { KIND_OF_PATTERN } from '@/domain/catalogue/vocabulary';
 
-import { mainMuscle } from './body-map';
-import type { Brief } from './brief';
+import { FAMILY_OF_PATTERN, mainMuscle, worksDirectly } from './body-map';
+import { definingPatterns, type Brief } from './brief';
 import { meritRater } from './merit';
 
 export interface Rated {
@@ -31,6 +31,21 @@ export function rate(brief: Brief): Rated[] {
     .sort((a, b) => b.merit - a.merit);
 }
 
+/** A last resort where its muscle has better, or a stand-in where the goal is as well off with weights. */
+function isNeedless({ exercise, merit }: Rated, listed: readonly Rated[], brief: Brief): boolean {
+  if (merit >= POOR) return false;
+  const hasGood = (serves: (other: Exercise) => boolean) =>
+    listed.some((other) => other.merit >= POOR && serves(other.exercise));
+  const { pattern, tier, loadStep } = exercise;
+  const family = FAMILY_OF_PATTERN[pattern];
+  if (!family) return tier === 3 && hasGood((other) => worksDirectly(other, mainMuscle(exercise)));
+  return (
+    loadStep === 0 &&
+    !definingPatterns(brief.archetype).includes(pattern) &&
+    hasGood((other) => other.loadStep > 0 && FAMILY_OF_PATTERN[other.pattern] === family)
+  );
+}
+
 /** The few best variants of each movement, so that the search is short and meets little that is poor. */
 export function shortlist(rated: readonly Rated[], brief: Brief): Rated[] {
   const groups = new Map<string, { best: number; count: number }>();
@@ -44,6 +59,7 @@ export function shortlist(rated: readonly Rated[], brief: Brief): Rated[] {
   const otherVariants: Rated[] = [];
   for (const entry of rated) {
     const { exercise, merit } = entry;
+    if (isNeedless(entry, listed, brief)) continue;
     const muscle = mainMuscle(exercise);
     const kind = KIND_OF_PATTERN[exercise.pattern];
     const key = exercise.pattern + muscle;

@@ -59,10 +59,14 @@ export const WEEK = {
   preferredPattern: 3,
   /** More for each of the first few, which define the goal. */
   definingPattern: 2.5,
+  /** More again for isolation among them, which compounds would crowd out under the ceiling. */
+  definingIsolation: 5,
   /** The goal's first signature lift; later ones get down to half of it. */
   signature: 5.5,
   /** The second day of a lift that a strength goal practises. */
   practice: 6,
+  /** The second day of the first signature exercise of a goal that builds muscle. */
+  leadingAgain: 6,
   /** The second day of any other signature lift, and of any other exercise. */
   signatureAgain: 2.5,
   again: -0.5,

@@ -24,10 +24,12 @@ const signatureOf = ({ id }: Exercise, archetype: Archetype) =>
 export const isPractised = ({ id }: Exercise, archetype: Archetype): boolean =>
   practisedIds(archetype).includes(id);
 
-export const patternWorth = (pattern: Pattern, archetype: Archetype): number[] => [
-  WEEK.preferredPattern * standing(archetype.preferredPatterns, pattern) +
-    (definingPatterns(archetype).includes(pattern) ? WEEK.definingPattern : 0),
-];
+export function patternWorth(pattern: Pattern, archetype: Archetype): number[] {
+  const preferred = WEEK.preferredPattern * standing(archetype.preferredPatterns, pattern);
+  if (!definingPatterns(archetype).includes(pattern)) return [preferred];
+  const isIsolation = KIND_OF_PATTERN[pattern] === 'isolation';
+  return [preferred + WEEK.definingPattern + (isIsolation ? WEEK.definingIsolation : 0)];
+}
 
 export function familyWorth(region: Region, { wantedFamilies, shareOf }: Brief): number[] {
   if (!wantedFamilies.includes(region)) return [];
@@ -41,6 +43,8 @@ export function exerciseWorth(exercise: Exercise, archetype: Archetype): number[
   const first = WEEK.signature * signature * (practised ? 2 : 1);
   // A heavy hinge is too tiring to be worth seeking twice.
   if (signature === 0 || exercise.pattern === 'hinge') return [first, WEEK.again, ...WEEK.overuse];
+  if (signature === 1 && archetype.style === 'muscle')
+    return [first, WEEK.leadingAgain, ...WEEK.overuse];
   // The power leaves little for any but the first few signature lifts.
   return [first, practised ? WEEK.practice : WEEK.signatureAgain * signature ** 4, ...WEEK.overuse];
 }

@@ -1,5 +1,5 @@
 import { catalogue } from '@/data/seed';
-import { KIND_OF_PATTERN } from '@/domain/catalogue/vocabulary';
+import { KIND_OF_PATTERN, LEVELS } from '@/domain/catalogue/vocabulary';
 import { regionOf } from '@/domain/plan/design/body-map';
 import { designFor, idsIn, liftsIn, liftsOn, patternsIn } from '@/tests/support/designs';
 import { injury } from '@/tests/support/training';
@@ -77,6 +77,7 @@ describe.each(GENERAL_GOALS)('a %s goal', (archetypeId) => {
     });
     const light = days.filter(({ name }) => name.startsWith('Light'));
     expect(days).toHaveLength(6);
+    expect(liftsIn({ days }).filter(({ tier }) => tier === 3)).toEqual([]);
     expect(light.map(({ weekday }) => weekday)).toEqual([3, 6]);
     expect(liftsIn({ days: light }).map(({ sets }) => sets[1])).not.toContain(3);
     expect(notes.join(' ')).toMatch(
@@ -155,6 +156,19 @@ describe("from Setup's defaults", () => {
     );
   });
 
+  test('the glute specialisation has all that its card promises', () => {
+    expect(patternsIn(designFor({ archetypeId: 'glute-focus' }))).toEqual(
+      expect.arrayContaining(['hipThrust', 'hinge', 'lunge', 'hipAbduction']),
+    );
+  });
+
+  test('broad shoulders get lateral raises on two days, and no shrug or fly', () => {
+    const design = designFor({ archetypeId: 'shoulders' });
+    expect(idsIn(design).filter((id) => id === 'lateral-raise')).toHaveLength(2);
+    expect(patternsIn(design)).toEqual(expect.arrayContaining(['overheadPress', 'rearDelt']));
+    expect(patternsIn(design).join()).not.toMatch(/shrug|fly/);
+  });
+
   test.each(catalogue.archetypes)(
     '$id gets full sessions of good exercises',
     ({ id, signatureExerciseIds, preferredPatterns, style }) => {
@@ -174,6 +188,52 @@ describe("from Setup's defaults", () => {
       expect(design.notes).toEqual([]);
     },
   );
+});
+
+test.each(LEVELS)('%s, upper body, bad shoulder, full gym: leg work has weights', (experience) => {
+  const design = designFor({
+    archetypeId: 'upper-body',
+    experience,
+    injuries: [injury('shoulder')],
+  });
+  const unloaded = liftsIn(design).filter((lift) => isCompound(lift) && lift.loadStep === 0);
+  expect(unloaded.map(({ id }) => id)).toEqual([]);
+});
+
+test('a ladder climbed to its top keeps its movement, and no lower rung returns', () => {
+  const design = designFor({
+    archetypeId: 'beginner',
+    experience: 'new',
+    equipment: [],
+    earnedExerciseIds: ['single-leg-hinge', 'reaching-single-leg-hinge', 'hip-aeroplane'],
+    outgrown: ['reaching-single-leg-hinge'],
+  });
+  const hinges = liftsIn(design).filter(({ pattern }) => pattern === 'hinge');
+  expect(new Set(hinges.map(({ id }) => id))).toEqual(new Set(['hip-aeroplane']));
+});
+
+describe('session names', () => {
+  const namesFor = (setup) => designFor(setup).days.map(({ name }) => name);
+
+  test('a day for the whole body names a lift from each half', () => {
+    expect(namesFor({})).toEqual(['Squat and push', 'Lunge and push', 'Squat and row']);
+  });
+
+  test('a day for one half names its lifts or its parts, and days alike differ', () => {
+    expect(
+      namesFor({
+        archetypeId: 'powerlifting',
+        experience: 'experienced',
+        trainingDays: [1, 2, 4, 5],
+        sessionMinutes: 75,
+      }),
+    ).toEqual(['Squat and hinge', 'Chest and back', 'Glutes and quads', 'Chest and shoulders']);
+  });
+
+  test.each(catalogue.archetypes)('$id needs only two or three plain words a day', ({ id }) => {
+    for (const name of namesFor({ archetypeId: id }))
+      expect(name).toMatch(/^[A-Z][a-z]+ (and [a-z]+|body)$/);
+  });
 });
 
 test('without equipment, the variants follow the experience', () => {
