@@ -1,6 +1,6 @@
 import { ReasonList } from '@/components/review/ReasonList';
 import { Page } from '@/components/ui';
-import { useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
 
 export default function ReasonsRoute() {
   const { changes } = useTraining();

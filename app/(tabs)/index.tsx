@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Agenda } from '@/components/home/Agenda';
+import { BEYOND_HOME } from '@/components/home/head-start';
 import { LatestReasons } from '@/components/home/LatestReasons';
 import { ReviewPrompt } from '@/components/home/ReviewPrompt';
 import { WeekStrip } from '@/components/home/WeekStrip';
@@ -9,12 +10,14 @@ import { OfferCards } from '@/components/review/OfferCards';
 import { Page, Row, RowGroup } from '@/components/ui';
 import { longDate } from '@/domain/calendar/dates';
 import { weekStrip } from '@/domain/schedule/week-strip';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { useToday } from '@/hooks/use-today';
-import { useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
 
 export default function HomeScreen() {
   const training = useTraining();
   const today = useToday();
+  useHeadStart(BEYOND_HOME);
   const blockOver = training.block.status !== 'active';
   return (
     <Page inTabs title="Today" subtitle={longDate(today)}>

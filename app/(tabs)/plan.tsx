@@ -7,11 +7,11 @@ import { PlanLinks } from '@/components/plan/PlanLinks';
 import { PlanNotes } from '@/components/plan/PlanNotes';
 import { PlanSession } from '@/components/plan/PlanSession';
 import { WeekTabs } from '@/components/plan/WeekTabs';
-import { Page, PageTitle } from '@/components/ui';
+import { NextFrame, Page, PageTitle } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { availabilityIn, currentWeek, nextSession } from '@/domain/training/sessions';
 import type { PlannedSet } from '@/domain/training/types';
-import { useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
 import { space } from '@/theme';
 
 export default function PlanScreen() {
@@ -58,10 +58,12 @@ export default function PlanScreen() {
           </View>
         )}
         ListFooterComponent={
-          <View style={styles.stack}>
-            <PlanNotes training={training} />
-            <PlanLinks training={training} />
-          </View>
+          <NextFrame>
+            <View style={styles.stack}>
+              <PlanNotes training={training} />
+              <PlanLinks training={training} />
+            </View>
+          </NextFrame>
         }
       />
       {guided && <ExerciseGuide set={guided} profile={profile} onClose={() => setGuided(null)} />}

@@ -5,10 +5,10 @@ import { RestTimerSection } from '@/components/rest-timer/RestTimerSection';
 import { About } from '@/components/settings/About';
 import { editSetup, SECTIONS } from '@/components/settings/sections';
 import { SubscriptionSection } from '@/components/subscription';
-import { Page, Row, RowGroup } from '@/components/ui';
+import { NextFrame, Page, Row, RowGroup } from '@/components/ui';
 import { PlatesSheet } from '@/components/workout/PlatesSheet';
+import { useTraining } from '@/hooks/use-training';
 import { answersFrom } from '@/store/setup-answers';
-import { useTraining } from '@/store/training';
 
 export default function SettingsScreen() {
   const answers = answersFrom(useTraining().profile);
@@ -34,11 +34,13 @@ export default function SettingsScreen() {
           />
         )}
       </RowGroup>
-      <RestTimerSection />
-      <SubscriptionSection />
-      <DataSection />
-      <About />
-      <PlatesSheet visible={editingPlates} onClose={() => setEditingPlates(false)} />
+      <NextFrame>
+        <RestTimerSection />
+        <SubscriptionSection />
+        <DataSection />
+        <About />
+        <PlatesSheet visible={editingPlates} onClose={() => setEditingPlates(false)} />
+      </NextFrame>
     </Page>
   );
 }

@@ -7,9 +7,14 @@ import { GoalIdeas } from '@/components/onboarding/GoalIdeas';
 import { GoalResult } from '@/components/onboarding/GoalResult';
 import { StepBar } from '@/components/onboarding/StepBar';
 import { Button, Page, TextField } from '@/components/ui';
+import { catalogue } from '@/data/seed';
+import { matchGoal } from '@/domain/goal/match';
 import { goalTextProblem } from '@/domain/goal/text';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { editGoal, interpretGoal, refreshSamples, useDraft } from '@/store/draft';
 import { space } from '@/theme';
+
+const MATCHER = [() => matchGoal('stronger legs', catalogue)];
 
 export default function GoalScreen() {
   const goalText = useDraft((draft) => draft.goalText);
@@ -22,6 +27,7 @@ export default function GoalScreen() {
     name: 'goalText',
     rules: { validate: (text) => goalTextProblem(text) ?? true },
   });
+  useHeadStart(MATCHER);
   useFocusEffect(refreshSamples);
 
   const type = (text: string) => {

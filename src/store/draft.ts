@@ -98,9 +98,10 @@ export function repeatGoal() {
 
 export const keepAnswers = (answers: SetupAnswers) => useDraft.setState({ answers, preview: null });
 
-export function buildPreview() {
+/** The block that the answers so far would give. */
+export function draftPreview() {
   const { choice, goalText } = useDraft.getState();
-  if (!choice) return;
+  if (!choice) return null;
   const context = contextNow();
   const request = {
     archetypeId: choice.archetypeId,
@@ -108,9 +109,10 @@ export function buildPreview() {
     profile: draftProfile(),
     previous: currentTraining(),
   };
-  const outcome = newBlock(request, context);
-  useDraft.setState({ preview: { ...request, outcome, builtOn: context.today } });
+  return { ...request, outcome: newBlock(request, context), builtOn: context.today };
 }
+
+export const buildPreview = () => useDraft.setState({ preview: draftPreview() });
 
 /** Makes the previewed block the active one. On false nothing has changed. */
 export async function startDraft(): Promise<boolean> {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { create } from 'zustand';
 
 import type { Fault } from '@/data/local/codec';
@@ -27,15 +26,6 @@ storageHealth.subscribe(({ saveFailed }) => {
   if (saveFailed !== useTrainingStore.getState().saveFailed)
     useTrainingStore.setState({ saveFailed });
 });
-
-/** For screens behind the route guard. One that is closing after a wipe keeps what it last showed. */
-export function useTraining(): Training {
-  const training = useTrainingStore((state) => state.training);
-  const [first] = useState(training);
-  const shown = training ?? first;
-  if (!shown) throw new Error('This screen needs a plan; put it behind the route guard.');
-  return shown;
-}
 
 /** Publishes a root that storage already holds, in place of anything unsaved. */
 export function adoptRoot(root: Root): void {

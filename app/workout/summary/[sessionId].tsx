@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import { Blank, goBack, Page } from '@/components/ui';
 import { Summary } from '@/components/workout/Summary';
 import { findSession } from '@/domain/training/sessions';
+import { useTraining } from '@/hooks/use-training';
 import { useArchivedBlock } from '@/store/history';
-import { useTraining } from '@/store/training';
 
 export default function SummaryRoute() {
   const { sessionId, block, finished } = useLocalSearchParams<{

@@ -40,7 +40,8 @@ export function Conversation() {
     if (!loaded) void loadChat();
   }, [loaded]);
 
-  if (messages.length === 0) return loaded ? <Greeting /> : null;
+  if (!loaded) return null;
+  if (messages.length === 0) return <Greeting />;
   return (
     <Chat
       user={USER}
@@ -55,7 +56,13 @@ export function Conversation() {
       // The library's composer follows the keyboard on iOS only. Ours is the page's footer.
       customBottomComponent={() => <StarterStrip />}
       onSendPress={() => undefined}
-      flatListProps={{ contentContainerStyle: styles.list, keyboardShouldPersistTaps: 'handled' }}
+      flatListProps={{
+        contentContainerStyle: styles.list,
+        keyboardShouldPersistTaps: 'handled',
+        // The library redraws every mounted message for each new one, so few are kept mounted.
+        initialNumToRender: 4,
+        windowSize: 3,
+      }}
     />
   );
 }

@@ -4,7 +4,7 @@ import { Blank, Button, Row, RowGroup, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { starterQuestions, WHAT_I_KNOW } from '@/domain/coach/starters';
 import { DISCLAIMER } from '@/domain/safety/advice';
-import { useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
 import { space } from '@/theme';
 
 import { ask } from './ask';

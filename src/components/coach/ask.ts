@@ -10,10 +10,14 @@ function post(role: ChatMessage['role'], text: string) {
   addMessages({ id: newId(), role, text, createdAt: now });
 }
 
-function answer(question: string) {
+export function replyTo(question: string): string | null {
   const { training } = useTrainingStore.getState();
-  if (!training) return;
-  const { text } = coachReply(question, training, contextNow());
+  return training && coachReply(question, training, contextNow()).text;
+}
+
+function answer(question: string) {
+  const text = replyTo(question);
+  if (text === null) return;
   post('coach', text);
   // Safety advice must not be left behind the keyboard.
   if (urgencyOf(text)) Keyboard.dismiss();

@@ -6,7 +6,7 @@ import { PlanNotes } from '@/components/plan/PlanNotes';
 import { SessionCard } from '@/components/plan/SessionCard';
 import { WeekTabs } from '@/components/plan/WeekTabs';
 import { ChangeList } from '@/components/review/ChangeList';
-import { Card } from '@/components/ui';
+import { Card, NextFrame } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { volumeOf } from '@/domain/plan/budget';
 import { sessionsOf } from '@/domain/training/sessions';
@@ -23,29 +23,31 @@ export function BlockPreview({ training }: { training: Training }) {
     <>
       <WeekTabs weeks={block.weeks} shown={week} onChange={setWeekIndex} />
       <PlanNotes training={training} />
-      {week.sessions.map((session) => (
-        <SessionCard
-          key={session.id}
-          session={session}
-          sessionMinutes={profile.sessionMinutes}
-          profile={profile}
-          onShowCues={setGuided}
-        />
-      ))}
+      <NextFrame>
+        {week.sessions.map((session) => (
+          <SessionCard
+            key={session.id}
+            session={session}
+            sessionMinutes={profile.sessionMinutes}
+            profile={profile}
+            onShowCues={setGuided}
+          />
+        ))}
 
-      <Card title="Where the work goes" aside="All four weeks">
-        <MuscleShares
-          amounts={volumeOf(
-            sessionsOf(block).flatMap(({ items }) => items),
-            catalogue,
-          )}
-        />
-      </Card>
-      {changes.length > 0 && (
-        <Card title="Why it looks like this">
-          <ChangeList changes={changes} />
+        <Card title="Where the work goes" aside="All four weeks">
+          <MuscleShares
+            amounts={volumeOf(
+              sessionsOf(block).flatMap(({ items }) => items),
+              catalogue,
+            )}
+          />
         </Card>
-      )}
+        {changes.length > 0 && (
+          <Card title="Why it looks like this">
+            <ChangeList changes={changes} />
+          </Card>
+        )}
+      </NextFrame>
       {guided && <ExerciseGuide set={guided} profile={profile} onClose={() => setGuided(null)} />}
     </>
   );

@@ -9,13 +9,16 @@ import { InjurySection } from '@/components/setup/InjurySection';
 import { ScheduleSection } from '@/components/setup/ScheduleSection';
 import { WeightSection } from '@/components/setup/WeightSection';
 import { scheduleText } from '@/components/setup/wording';
-import { Button, Page, Txt } from '@/components/ui';
+import { Button, NextFrame, Page, Txt } from '@/components/ui';
 import { LEVEL_LABELS } from '@/domain/catalogue/labels';
-import { buildPreview, keepAnswers, useDraft } from '@/store/draft';
+import { useHeadStart } from '@/hooks/use-head-start';
+import { buildPreview, draftPreview, keepAnswers, useDraft } from '@/store/draft';
 import type { SetupAnswers } from '@/store/setup-answers';
 import { space } from '@/theme';
 
 import { StepBar } from './StepBar';
+
+const PLANNER = [draftPreview];
 
 /** The answers that lie below the fold, so that none is accepted unseen. */
 function Recap() {
@@ -37,6 +40,7 @@ export function SetupForm() {
     defaultValues,
     mode: 'onChange',
   });
+  useHeadStart(PLANNER);
   const scroller = useRef<ScrollView>(null);
   const form = useRef<View>(null);
   const schedule = useRef<View>(null);
@@ -76,12 +80,14 @@ export function SetupForm() {
     >
       <View ref={form} collapsable={false} style={styles.form}>
         <EquipmentSection control={control} />
-        <InjurySection control={control} mentioned={mentioned} />
-        <View ref={schedule} collapsable={false}>
-          <ScheduleSection control={control} />
-        </View>
-        <ExperienceSection control={control} />
-        <WeightSection control={control} />
+        <NextFrame>
+          <InjurySection control={control} mentioned={mentioned} />
+          <View ref={schedule} collapsable={false}>
+            <ScheduleSection control={control} />
+          </View>
+          <ExperienceSection control={control} />
+          <WeightSection control={control} />
+        </NextFrame>
       </View>
     </Page>
   );

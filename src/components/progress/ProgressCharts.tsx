@@ -1,18 +1,18 @@
-import { router, useIsFocused } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Blank, Card, Notice, Segmented } from '@/components/ui';
+import { Blank, Card, NextFrame, Notice, Segmented } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import type { LocalDate } from '@/domain/calendar/dates';
 import { counted } from '@/domain/common/words';
 import { CEILING } from '@/domain/plan/budget';
 import { digestOf, type BlockDigest } from '@/domain/progress/digest';
 import { progressOf, startOf, type Span } from '@/domain/progress/series';
-import type { Profile, Training } from '@/domain/training/types';
+import type { Profile } from '@/domain/training/types';
 import { useToday } from '@/hooks/use-today';
+import { useTraining } from '@/hooks/use-training';
 import { useHistory } from '@/store/history';
-import { useTraining } from '@/store/training';
 import { colors } from '@/theme';
 
 import { AdherenceCard } from './AdherenceCard';
@@ -35,8 +35,6 @@ interface CardsProps {
 
 function Cards({ digests, since, profile, hasEarlier }: CardsProps) {
   const { lifts, adherence, trainedWeeks } = progressOf(digests, since, useToday());
-  // The last card starts below the fold, so the first frame does not wait for it.
-  const pastFirstFrame = useDeferredValue(true, false);
   if (trainedWeeks.length === 0)
     return (
       <Card>
@@ -52,12 +50,15 @@ function Cards({ digests, since, profile, hasEarlier }: CardsProps) {
     <>
       <StrengthCard lifts={lifts} units={profile.units} />
       <AdherenceCard adherence={adherence} />
-      {pastFirstFrame && <SetsCard weeks={trainedWeeks} ceiling={CEILING[profile.experience]} />}
+      <NextFrame>
+        <SetsCard weeks={trainedWeeks} ceiling={CEILING[profile.experience]} />
+      </NextFrame>
     </>
   );
 }
 
-function Charts({ training: { block, profile, lastTrainedOn } }: { training: Training }) {
+export function ProgressCharts() {
+  const { block, profile, lastTrainedOn } = useTraining();
   const today = useToday();
   const recently = startOf('recent', today);
   const [chosenSpan, setSpan] = useState<Span | null>(null);
@@ -80,13 +81,4 @@ function Charts({ training: { block, profile, lastTrainedOn } }: { training: Tra
       <Cards digests={digests} since={history.since} profile={profile} hasEarlier={hasEarlier} />
     </>
   );
-}
-
-/** The tab stays mounted under the player, so it catches up on return instead of after each set. */
-export function ProgressCharts() {
-  const training = useTraining();
-  const focused = useIsFocused();
-  const [shown, setShown] = useState(training);
-  if (focused && shown !== training) setShown(training);
-  return <Charts training={shown} />;
 }

@@ -1,7 +1,8 @@
 import { toast } from '@/components/ui';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
 import { answerInjuryOffer, pendingInjuryAreas } from '@/domain/safety/pain';
-import { act, useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
+import { act } from '@/store/training';
 
 import { YesOrNo } from './YesOrNo';
 

@@ -3,7 +3,8 @@ import { AREA_LABELS } from '@/domain/catalogue/labels';
 import type { AreaPain } from '@/domain/progression/review';
 import { answerInjuryOffer, SEVERITY } from '@/domain/safety/pain';
 import type { ChangeLog } from '@/domain/training/types';
-import { act, useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
+import { act } from '@/store/training';
 
 import { ChangeList } from './ChangeList';
 import { PainAdvice } from './PainAdvice';

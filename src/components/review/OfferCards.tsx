@@ -1,7 +1,8 @@
 import { catalogue } from '@/data/seed';
 import { answerOffer, openOffers } from '@/domain/progression/offers';
 import { formatLoad } from '@/domain/weight/units';
-import { act, useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
+import { act } from '@/store/training';
 
 import { YesOrNo } from './YesOrNo';
 

@@ -3,7 +3,16 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { AvailabilityFields } from '@/components/setup/AvailabilityFields';
-import { Button, Card, FieldError, Page, ScalePicker, TextField, Txt } from '@/components/ui';
+import {
+  Button,
+  Card,
+  FieldError,
+  NextFrame,
+  Page,
+  ScalePicker,
+  TextField,
+  Txt,
+} from '@/components/ui';
 import { dayAndMonth } from '@/domain/calendar/dates';
 import { counted } from '@/domain/common/words';
 import { upcomingWeek } from '@/domain/plan/next-week';
@@ -107,48 +116,52 @@ export function ReviewForm({ training, form, action, onSubmit }: Props) {
           )}
         />
       </Card>
-      <Card
-        title="Next week"
-        aside={week && `Week ${week.index}, from ${dayAndMonth(week.startDate)}`}
-      >
-        {week && (
-          <>
-            <Txt tone="muted">A change here is for that week only.</Txt>
-            <Controller
-              control={control}
-              name="nextWeek"
-              rules={{ validate: ({ trainingDays }) => trainingDaysProblem(trainingDays) ?? true }}
-              render={({ field, fieldState }) => (
-                <AvailabilityFields
-                  value={field.value}
-                  onChange={field.onChange}
-                  error={fieldState.error?.message}
-                />
-              )}
-            />
-          </>
-        )}
-        <Controller
-          control={control}
-          name="note"
-          rules={{
-            maxLength: {
-              value: NOTE_LENGTH,
-              message: `Keep the note to ${NOTE_LENGTH} characters.`,
-            },
-          }}
-          render={({ field, fieldState }) => (
-            <TextField
-              multiline
-              label="Note"
-              hint="Optional, and kept with this review."
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
+      <NextFrame>
+        <Card
+          title="Next week"
+          aside={week && `Week ${week.index}, from ${dayAndMonth(week.startDate)}`}
+        >
+          {week && (
+            <>
+              <Txt tone="muted">A change here is for that week only.</Txt>
+              <Controller
+                control={control}
+                name="nextWeek"
+                rules={{
+                  validate: ({ trainingDays }) => trainingDaysProblem(trainingDays) ?? true,
+                }}
+                render={({ field, fieldState }) => (
+                  <AvailabilityFields
+                    value={field.value}
+                    onChange={field.onChange}
+                    error={fieldState.error?.message}
+                  />
+                )}
+              />
+            </>
           )}
-        />
-      </Card>
+          <Controller
+            control={control}
+            name="note"
+            rules={{
+              maxLength: {
+                value: NOTE_LENGTH,
+                message: `Keep the note to ${NOTE_LENGTH} characters.`,
+              },
+            }}
+            render={({ field, fieldState }) => (
+              <TextField
+                multiline
+                label="Note"
+                hint="Optional, and kept with this review."
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </Card>
+      </NextFrame>
     </Page>
   );
 }

@@ -6,9 +6,10 @@ import { reviewStatus, submitReview, type ReviewAnswers } from '@/domain/progres
 import { changesSince } from '@/domain/training/reasons';
 import type { ChangeLog } from '@/domain/training/types';
 import { useToday } from '@/hooks/use-today';
+import { useTraining } from '@/hooks/use-training';
 import { contextNow } from '@/services/context';
 import { useHasAccess, withAccess } from '@/store/entitlement';
-import { act, useTraining } from '@/store/training';
+import { act } from '@/store/training';
 
 import { LockedReview } from './LockedReview';
 import { draftFor, ReviewForm } from './ReviewForm';

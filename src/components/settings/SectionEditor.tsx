@@ -6,8 +6,9 @@ import { Button, Card, LeaveGuard, Notice, Page, Txt } from '@/components/ui';
 import { TapGuard } from '@/components/workout/TapGuard';
 import { applySetup } from '@/domain/plan/apply-setup';
 import type { ChangeLog } from '@/domain/training/types';
+import { useTraining } from '@/hooks/use-training';
 import { answersFrom, setupFrom, type SetupAnswers } from '@/store/setup-answers';
-import { act, useTraining, useTrainingStore } from '@/store/training';
+import { act, useTrainingStore } from '@/store/training';
 
 import { backToSettings, type Section } from './sections';
 

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { typeStyles, type TypeVariant } from '@/theme';
 
@@ -20,13 +20,10 @@ export function Txt({ variant = 'body', tone = 'plain', centred, style, ...text 
       role={heading ? 'heading' : undefined}
       aria-level={heading && variant !== 'title' ? 2 : undefined}
       maxFontSizeMultiplier={typeStyles[variant].fontSize >= 20 ? 1.4 : 2}
-      style={[
-        typeStyles[variant],
-        { color: palette[tone] },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], { color: palette[tone] }, centred && styles.centred, style]}
       {...text}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typeStyles, centred: { textAlign: 'center' } });

@@ -10,6 +10,7 @@ export { HeroCard } from './HeroCard';
 export { Icon, IconTile, type IconName } from './Icon';
 export { goBack, goToStart } from './leave';
 export { LeaveGuard } from './LeaveGuard';
+export { NextFrame } from './NextFrame';
 export { Notice } from './Notice';
 export { Page, PageTitle } from './Page';
 export { GroupTitle, Row, RowGroup } from './Row';

@@ -4,7 +4,8 @@ import { Button, IconButton, RowGroup, Sheet, Txt } from '@/components/ui';
 import { counted } from '@/domain/common/words';
 import { applySetup } from '@/domain/plan/apply-setup';
 import { BAR, PLATE_SIZES, withPairsStepped } from '@/domain/weight/plates';
-import { act, useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
+import { act } from '@/store/training';
 import { space, type GroundName } from '@/theme';
 
 interface Props {

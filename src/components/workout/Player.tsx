@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Page } from '@/components/ui';
 import { findSession, runningSession } from '@/domain/training/sessions';
 import { currentPosition } from '@/domain/workout/position';
-import { useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
 import { loadDraft } from '@/store/workout-draft';
 
 import { RunningWorkout } from './RunningWorkout';

@@ -1,7 +1,6 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, Touch, Txt } from '@/components/ui';
+import { Button, Icon, NextFrame, Touch, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import type { Rest } from '@/domain/training/types';
 import { isLoaded } from '@/domain/weight/units';
@@ -123,8 +122,6 @@ function RestDetails({ logged, onCorrect, ...next }: Omit<Props, 'rest'>) {
 }
 
 export function RestView({ rest, ...details }: Props) {
-  // The clock answers the tap, and what is under it follows a frame later.
-  const detailed = useDeferredValue(true, false);
   const { aboveRing } = useSizes();
   return (
     <View style={[styles.rest, { paddingTop: aboveRing }]}>
@@ -133,7 +130,10 @@ export function RestView({ rest, ...details }: Props) {
         total={rest.seconds}
         secondsLeftAt={(nowMs) => restSecondsLeft(rest, nowMs)}
       />
-      {detailed && <RestDetails {...details} />}
+      {/* The clock answers the tap. */}
+      <NextFrame>
+        <RestDetails {...details} />
+      </NextFrame>
     </View>
   );
 }

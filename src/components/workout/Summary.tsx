@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeList } from '@/components/review/ChangeList';
 import { InjuryQuestion } from '@/components/review/InjuryQuestion';
 import { PainAdvice } from '@/components/review/PainAdvice';
-import { Button, Card, HeroCard, Notice, Page, Txt } from '@/components/ui';
+import { Button, Card, HeroCard, NextFrame, Notice, Page, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { longDate } from '@/domain/calendar/dates';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
@@ -16,7 +16,7 @@ import type { BlockRecord, Session } from '@/domain/training/types';
 import { exerciseRecords, type Position } from '@/domain/workout/position';
 import { sessionTotals, totalReps } from '@/domain/workout/totals';
 import { formatVolume } from '@/domain/workout/wording';
-import { useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
 import { space } from '@/theme';
 
 import { ExerciseSets } from './ExerciseSets';
@@ -100,24 +100,26 @@ export function Summary({ record, session, justFinished }: Props) {
         />
       )}
       {justFinished && <InjuryQuestion />}
-      {exerciseRecords(session).map(({ exerciseId, behind }) => {
-        const skipped = !behind.some(({ set }) => isLogged(set));
-        return (
-          <ExerciseSets
-            key={exerciseId}
-            exerciseId={exerciseId}
-            positions={skipped ? [] : behind}
-            units={units}
-            aside={skipped ? 'Skipped' : undefined}
-            onCorrect={record.block.id === block.id ? setCorrecting : undefined}
-          />
-        );
-      })}
-      {changes.length > 0 && (
-        <Card title="What changed, and why">
-          <ChangeList changes={changes} />
-        </Card>
-      )}
+      <NextFrame>
+        {exerciseRecords(session).map(({ exerciseId, behind }) => {
+          const skipped = !behind.some(({ set }) => isLogged(set));
+          return (
+            <ExerciseSets
+              key={exerciseId}
+              exerciseId={exerciseId}
+              positions={skipped ? [] : behind}
+              units={units}
+              aside={skipped ? 'Skipped' : undefined}
+              onCorrect={record.block.id === block.id ? setCorrecting : undefined}
+            />
+          );
+        })}
+        {changes.length > 0 && (
+          <Card title="What changed, and why">
+            <ChangeList changes={changes} />
+          </Card>
+        )}
+      </NextFrame>
       {correcting && (
         <CorrectSheet
           sessionId={session.id}

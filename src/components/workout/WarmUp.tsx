@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PageTitle, Row, RowGroup, Txt } from '@/components/ui';
+import { NextFrame, PageTitle, Row, RowGroup, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { sumOf } from '@/domain/common/lists';
 import { limitsInSession } from '@/domain/safety/limits';
@@ -110,17 +110,19 @@ export function WarmUp({ training, session, current, covered }: Props) {
           title="Warm up first"
           subtitle={`${Math.round(sumOf(stages, (seconds) => seconds) / 60)} easy minutes for today’s muscles.`}
         />
-        <RowGroup>
-          {moves.map(({ move: { id, name, cue }, seconds }) => (
-            <Row
-              key={id}
-              title={name}
-              detail={cue}
-              trailing={<Txt variant="number">{formatClock(seconds)}</Txt>}
-            />
-          ))}
-        </RowGroup>
-        <RampCard current={current} />
+        <NextFrame>
+          <RowGroup>
+            {moves.map(({ move: { id, name, cue }, seconds }) => (
+              <Row
+                key={id}
+                title={name}
+                detail={cue}
+                trailing={<Txt variant="number">{formatClock(seconds)}</Txt>}
+              />
+            ))}
+          </RowGroup>
+          <RampCard current={current} />
+        </NextFrame>
       </View>
     </Frame>
   );

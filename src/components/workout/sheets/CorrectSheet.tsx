@@ -7,7 +7,8 @@ import { correctSet, entryOf, type Entry } from '@/domain/workout/log';
 import type { Position } from '@/domain/workout/position';
 import { isBigJump } from '@/domain/workout/prefill';
 import { describeJump, describePosition } from '@/domain/workout/wording';
-import { act, useTraining } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
+import { act } from '@/store/training';
 import type { GroundName } from '@/theme';
 
 import { EntrySheet } from './EntrySheet';

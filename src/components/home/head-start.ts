@@ -1,0 +1,19 @@
+import { Chat } from '@flyerhq/react-native-chat-ui';
+import { FlashList } from '@shopify/flash-list';
+import { useForm } from 'react-hook-form';
+import { FlatList, Modal, TextInput } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { ticksAround } from '@/components/progress/axis';
+import { startOf } from '@/domain/progress/series';
+import { contextNow } from '@/services/context';
+import { loadHistory } from '@/store/history';
+
+/** The slowest parts of the screens one tap from Home. Naming an import is what loads it. */
+export const BEYOND_HOME = [
+  () => [FlashList, Modal],
+  () => [Svg, ticksAround],
+  () => loadHistory(startOf('recent', contextNow().today)),
+  () => [useForm, TextInput],
+  () => [Chat, FlatList],
+];
