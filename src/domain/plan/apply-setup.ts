@@ -2,12 +2,12 @@ import { AREA_LABELS, LEVEL_LABELS } from '@/domain/catalogue/labels';
 import type { Catalogue } from '@/domain/catalogue/types';
 import { sameMembers } from '@/domain/common/lists';
 import { capitalise, listOf } from '@/domain/common/words';
-import { introduce } from '@/domain/progression/lifts';
-import { about, aimText, loadMove } from '@/domain/progression/wording';
-import { isAllowed, obstacleTo } from '@/domain/safety/filter';
+import { easeBackIn } from '@/domain/progression/ease-in';
+import { about, loadMove } from '@/domain/progression/wording';
+import { isAllowed } from '@/domain/safety/filter';
 import type { Setup } from '@/domain/training/profile';
 import { withReasons } from '@/domain/training/reasons';
-import { daysAhead, exerciseIdsOf, slotsOf } from '@/domain/training/sessions';
+import { daysAhead, exerciseIdsOf } from '@/domain/training/sessions';
 import type { Context, Profile, Reason, Rule, Training } from '@/domain/training/types';
 import { prescribedLoad } from '@/domain/weight/loadable';
 
@@ -62,36 +62,6 @@ function redesignFor(
   return refit(noted, { kind, text }, context, paused ? [] : reopened);
 }
 
-/** A movement that an injury kept out comes back lighter, at the bottom of its range. */
-function easeBackIn(training: Training, exerciseId: string, context: Context): Training {
-  const lift = training.lifts[exerciseId];
-  if (!lift) return training;
-  const slot = slotsOf(daysAhead(training.block)).find(
-    (candidate) => candidate.exerciseId === exerciseId,
-  );
-  const eased = introduce(
-    training,
-    slot ?? { exerciseId, repRange: lift.repRange },
-    'gentle',
-    context.catalogue,
-  );
-  const working = eased.lifts[exerciseId]?.working;
-  if (!slot || !working) return eased;
-  const exercise = context.catalogue.exercise(exerciseId);
-  const level = aimText(working, exercise, training.profile.units);
-  return withReasons(
-    eased,
-    [
-      about(
-        exercise,
-        `starts gently, at ${level}: it is just back after pain or injury.`,
-        'injury',
-      ),
-    ],
-    context,
-  );
-}
-
 /** Loads that read differently because the plates or the heaviest dumbbell changed. */
 function kitReasons(
   { block, lifts, profile }: Training,
@@ -119,19 +89,11 @@ export const applySetup =
   (training, context) => {
     const before = training.profile;
     const profile = { ...before, ...fields };
-    const reopened = context.catalogue.exercises.filter(
-      (exercise) => !isAllowed(exercise, before) && isAllowed(exercise, profile),
-    );
-
-    const refitted = redesignFor(
-      { ...training, profile },
-      before,
-      reopened.map(({ id }) => id),
-      context,
-    );
-    const eased = reopened
-      .filter((exercise) => obstacleTo(exercise, before)?.kind === 'injury')
-      .reduce((state, { id }) => easeBackIn(state, id, context), refitted);
+    const reopened = context.catalogue.exercises
+      .filter((exercise) => !isAllowed(exercise, before) && isAllowed(exercise, profile))
+      .map(({ id }) => id);
+    const refitted = redesignFor({ ...training, profile }, before, reopened, context);
+    const eased = easeBackIn(refitted, before, context);
     return settle(
       withReasons(eased, kitReasons(eased, before, context.catalogue), context),
       context,

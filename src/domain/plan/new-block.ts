@@ -1,5 +1,6 @@
 import { plusDays } from '@/domain/calendar/dates';
 import type { Catalogue } from '@/domain/catalogue/types';
+import { easeBackIn } from '@/domain/progression/ease-in';
 import { liftsForNextBlock, outgrownIds } from '@/domain/progression/lifts';
 import { normalAim } from '@/domain/progression/targets';
 import { about, loadMove } from '@/domain/progression/wording';
@@ -100,7 +101,8 @@ export function newBlock(
     workout: null,
     lastTrainedOn: previous?.lastTrainedOn ?? null,
   };
-  const eased = easeComeback(withReasons(training, reasons, context), context);
+  const explained = withReasons(training, reasons, context);
+  const eased = easeComeback(easeBackIn(explained, previous?.profile ?? profile, context), context);
   return {
     kind: 'built',
     training: settle(withReasons(eased, loadReasons(eased, context.catalogue), context), context),

@@ -1,4 +1,3 @@
-import type { Exercise } from '@/domain/catalogue/types';
 import { withReasons } from '@/domain/training/reasons';
 import { byExercise, isLogged } from '@/domain/training/sessions';
 import type {
@@ -13,31 +12,11 @@ import type {
 import { prescribedLoad } from '@/domain/weight/loadable';
 import { formatLoad } from '@/domain/weight/units';
 
-import { newLift, withLift } from './lifts';
+import { newLift, withLift, withoutRise } from './lifts';
 import { isLight, isSafeRise, normalAim, sameRange, targetIn } from './targets';
 import { backOff } from './way-down';
 import { about, loadMove } from './wording';
-
-/** One exercise of a finished session. */
-interface Work {
-  exercise: Exercise;
-  session: Session;
-  week: Week;
-  /** What was asked. */
-  plan: PlannedSet;
-  /** The load that the session settled on. */
-  load: number | null;
-  /** The fewest reps at that load. */
-  fewest: number;
-  hurt: boolean;
-}
-
-/** That of the last set within the range, or else the lightest. */
-function settledLoad(sets: readonly PlannedSet[]): number | null {
-  const loads = (list: readonly PlannedSet[]) => list.flatMap((set) => set.actualLoad ?? []);
-  const inRange = loads(sets.filter((set) => (set.actualReps ?? 0) >= set.repRange[0]));
-  return inRange.at(-1) ?? (loads(sets).length > 0 ? Math.min(...loads(sets)) : null);
-}
+import { loadAfter, workOf, type Work } from './work';
 
 /**
  * A known load is shown rounded to the user's units and weights. Lifting just that is no change of
@@ -45,9 +24,8 @@ function settledLoad(sets: readonly PlannedSet[]): number | null {
  */
 function asShown(lift: Lift, { exercise, load }: Work, profile: Profile): Lift {
   const { working, earned } = lift;
-  if (load === null || working.load === null) return lift;
-  if (load === working.load || load !== prescribedLoad(working.load, exercise, profile))
-    return lift;
+  if (load === null || working.load === null || load >= working.load) return lift;
+  if (load !== prescribedLoad(working.load, exercise, profile)) return lift;
   const shown = { ...lift, working: { ...working, load } };
   if (earned?.load === working.load) return { ...shown, earned: { ...earned, load } };
   // A rise that would be too large from the rounded load makes this a change after all.
@@ -55,68 +33,64 @@ function asShown(lift: Lift, { exercise, load }: Work, profile: Profile): Lift {
 }
 
 /** The lift's targets after the work, or the same ones where it says nothing new. */
-function retarget(lift: Lift, work: Work, training: Training): Lift {
-  const { exercise, session, week, plan, hurt } = work;
+function retarget(lift: Lift, load: number | null, work: Work, profile: Profile): Lift {
+  const { exercise, session, week, plan, pain, fellShort } = work;
   const known = lift.working.load;
-  // A load that hurt is never one to move up to.
-  const load = hurt && work.load !== null ? Math.min(work.load, known ?? work.load) : work.load;
-  const unchanged = load === known && sameRange(lift.repRange, plan.repRange);
 
   if (isLight(session, week)) {
-    const asked = prescribedLoad(plan.targetLoad ?? 0, exercise, training.profile);
-    const tooHeavy = week.type !== 'deload' && load !== null && load < asked;
-    const counts = load !== null && (known === null || tooHeavy);
-    return counts
-      ? { ...lift, working: { ...lift.working, load }, earned: null, offer: null }
-      : lift;
+    const asked = prescribedLoad(plan.targetLoad ?? 0, exercise, profile);
+    const tooHeavy = week.type !== 'deload' && (fellShort || (work.load ?? 0) < asked);
+    if (load === null || (known !== null && !tooHeavy)) return lift;
+    return {
+      ...withoutRise(lift),
+      working: { ...lift.working, load: Math.min(load, known ?? load) },
+    };
   }
 
+  const stands = load === known && sameRange(lift.repRange, plan.repRange) && !fellShort;
   // The targets moved on while this session was running, or after it and before a correction.
-  const aim = normalAim(lift, plan.repRange, week.index, exercise, training.profile);
+  const aim = normalAim(lift, plan.repRange, week.index, exercise, profile);
   const rose = (plan.targetLoad ?? 0) > (known ?? 0) && plan.targetLoad === aim.load;
-  if (unchanged && !rose && (aim.load !== known || aim.reps !== plan.targetReps)) return lift;
+  if (stands && !rose && (aim.load !== known || aim.reps !== plan.targetReps)) return lift;
 
   // A rise that is still ahead was worked out from the old load, and stands only if that does.
   const { earned, offer } = lift;
+  const fromWeek = Math.max(week.index + (pain > 0 ? 1 : 0), targetIn(lift, week.index).fromWeek);
   return {
     ...lift,
     repRange: plan.repRange,
-    working: {
-      load,
-      reps: plan.targetReps,
-      fromWeek: Math.max(week.index + (hurt ? 1 : 0), targetIn(lift, week.index).fromWeek),
-    },
-    earned: unchanged && earned && earned.fromWeek > week.index ? earned : null,
-    offer: unchanged ? offer : null,
+    working: { load, reps: plan.targetReps, fromWeek },
+    earned: stands && earned && earned.fromWeek > week.index ? earned : null,
+    offer: stands ? offer : null,
   };
 }
 
 /** How the planned load changes with the work, or null if it does not. */
-function loadChange(
+function loadNews(
   before: Lift,
   after: Lift,
+  cause: string,
   { exercise, plan, week }: Work,
   profile: Profile,
 ): string | null {
   const { load } = after.working;
   if (load === null || after.working === before.working) return null;
-  const weight = formatLoad(load, profile.units, exercise);
+  const weight = (kg: number) => formatLoad(kg, profile.units, exercise);
+  const lightest = prescribedLoad(load, exercise, profile);
+  if (lightest > load && load !== before.working.load) {
+    return `shows ${weight(lightest)}, the lightest that the plan can set. You lifted ${weight(load)}, so type that again to stay there.`;
+  }
   const { load: planned } = normalAim(before, plan.repRange, week.index, exercise, profile);
-  if (planned === null) return `starts at ${weight}`;
+  if (planned === null) return `starts at ${weight(load)}: ${cause}.`;
   const shown = prescribedLoad(planned, exercise, profile);
   if (load !== planned && load !== shown)
-    return `goes ${loadMove(shown, load, exercise, profile.units)}`;
+    return `goes ${loadMove(shown, load, exercise, profile.units)}: ${cause}.`;
   const riseDropped = before.earned && before.earned.fromWeek > week.index && !after.earned;
-  return riseDropped ? `stays at ${weight}` : null;
+  return riseDropped ? `stays at ${weight(load)}: ${cause}.` : null;
 }
 
-function carryExercise(
-  training: Training,
-  work: Work,
-  sets: readonly PlannedSet[],
-  context: Context,
-): Training {
-  const { exercise, session, week, plan, fewest, hurt } = work;
+function carryExercise(training: Training, work: Work, context: Context): Training {
+  const { exercise, session, plan, sets, fewest, fellShort } = work;
   const { profile } = training;
   const before = asShown(training.lifts[exercise.id] ?? newLift(plan.repRange, 1), work, profile);
   const previous = before.recent.find(({ sessionId }) => sessionId !== session.id);
@@ -124,21 +98,18 @@ function carryExercise(
     sessionId: session.id,
     loggedOn: session.loggedOn ?? context.today,
     sets: sets.map((set) => ({ reps: set.actualReps ?? 0, load: set.actualLoad })),
-    fellShort:
-      !isLight(session, week) && !hurt && fewest < Math.min(plan.repRange[0], plan.targetReps),
+    fellShort,
   };
+  const { load, cause } = loadAfter(work, before, training);
   const lift = {
-    ...retarget(before, work, training),
+    ...retarget(before, load, work, profile),
     recent: previous ? [latest, previous] : [latest],
   };
   const carried = withLift(training, exercise.id, lift);
-  if (latest.fellShort && previous?.fellShort)
-    return backOff(carried, exercise, lift, fewest, context);
+  if (fellShort && previous?.fellShort) return backOff(carried, exercise, lift, fewest, context);
 
-  const change = loadChange(before, lift, work, profile);
-  return change
-    ? withReasons(carried, [about(exercise, `${change}: that is what you lifted.`)], context)
-    : carried;
+  const news = loadNews(before, lift, cause, work, profile);
+  return news ? withReasons(carried, [about(exercise, news)], context) : carried;
 }
 
 /**
@@ -155,19 +126,12 @@ export const carrySession = (
   byExercise(items.filter(isLogged)).reduce((state, { exerciseId, sets }) => {
     const [plan] = sets;
     if (!plan) return state;
-    const load = settledLoad(sets);
-    const work = {
-      exercise: context.catalogue.exercise(exerciseId),
-      session,
-      week,
+    const work = workOf(
+      context.catalogue.exercise(exerciseId),
       plan,
-      load,
-      fewest: Math.min(
-        ...sets.filter((set) => set.actualLoad === load).map((set) => set.actualReps ?? 0),
-      ),
-      hurt: state.painReports.some(
-        (report) => report.sessionId === session.id && report.exerciseId === exerciseId,
-      ),
-    };
-    return carryExercise(state, work, sets, context);
+      sets,
+      { session, week },
+      state,
+    );
+    return carryExercise(state, work, context);
   }, training);

@@ -1,4 +1,4 @@
-import { onOrBefore, type LocalDate } from '@/domain/calendar/dates';
+import { daysBetween, onOrBefore, type LocalDate } from '@/domain/calendar/dates';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
 import type { Exercise } from '@/domain/catalogue/types';
 import type { Area } from '@/domain/catalogue/vocabulary';
@@ -6,6 +6,7 @@ import { setNextWeek } from '@/domain/plan/next-week';
 import { settle } from '@/domain/plan/settle';
 import { stressesArea } from '@/domain/safety/filter';
 import { pauseAreas, SEVERITY } from '@/domain/safety/pain';
+import { BREAK_DAYS } from '@/domain/schedule/comeback';
 import { withReasons } from '@/domain/training/reasons';
 import {
   byExercise,
@@ -81,11 +82,12 @@ function reasonToHold(
   return answers.effort === EFFORT.max ? 'the week felt as hard as it gets' : null;
 }
 
-/** Per exercise, its latest normal session since the last review. */
-function latestWork({ block }: Training) {
+/** Per exercise, its latest normal session since the last review, unless a break has passed since. */
+function latestWork({ block }: Training, today: LocalDate) {
   const work = block.weeks.flatMap((week) =>
     week.sessions
       .filter((session) => awaitsReview(session) && !isLight(session, week))
+      .filter(({ loggedOn }) => loggedOn && daysBetween(loggedOn, today) < BREAK_DAYS)
       .flatMap((session) => byExercise(session.items))
       .filter(({ sets }) => sets.some(isLogged))
       .map(({ exerciseId, sets }) => [exerciseId, { sets, weekIndex: week.index }] as const),
@@ -94,7 +96,7 @@ function latestWork({ block }: Training) {
 }
 
 function judgeLifts(training: Training, answers: ReviewAnswers, context: Context): Training {
-  const work = latestWork(training);
+  const work = latestWork(training, context.today);
   const weekNow = currentWeek(training.block)?.index ?? NEXT_BLOCK;
   const inPlan = exerciseIdsOf(training.block.days);
 

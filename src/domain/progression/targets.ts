@@ -46,15 +46,15 @@ export const isSafeRise = (next: number | null, load: number): next is number =>
 export const sameRange = (a: RepRange, b: RepRange): boolean => a[0] === b[0] && a[1] === b[1];
 
 /** More reps call for less weight (Epley's formula). Fewer reps never raise it. */
-function loadForRange(
-  load: number | null,
-  from: RepRange,
-  to: RepRange,
+export function loadForReps(
+  load: number,
+  from: number,
+  to: number,
   exercise: Exercise,
   profile: Profile,
-) {
-  if (load === null || exercise.measure === 'seconds' || to[0] <= from[0]) return load;
-  return shareOfLoad(load, (30 + from[0]) / (30 + to[0]), exercise, profile);
+): number {
+  if (exercise.measure === 'seconds' || to <= from) return load;
+  return shareOfLoad(load, (30 + from) / (30 + to), exercise, profile);
 }
 
 export const targetIn = ({ earned, working }: Lift, week: number): Target =>
@@ -73,7 +73,7 @@ export function normalAim(
   const fits = sameRange(lift.repRange, range);
   const reps = fits ? base.reps : range[0];
   return {
-    load: fits ? base.load : loadForRange(base.load, lift.repRange, range, exercise, profile),
+    load: base.load && loadForReps(base.load, lift.repRange[0], range[0], exercise, profile),
     reps: rampedReps(exercise, reps, Math.max(0, week - base.fromWeek), Math.max(range[1], reps)),
   };
 }

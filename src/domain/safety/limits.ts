@@ -4,6 +4,8 @@ import type { InjuryRule, Training } from '@/domain/training/types';
 
 import type { Limits, Obstacle } from './filter';
 
+export const SEVERITY = { min: 1, max: 5, offersRule: 3, endsWorkout: 4 } as const;
+
 export const areaRule = (
   id: string,
   area: Area,

@@ -6,13 +6,13 @@ import { settle } from '@/domain/plan/settle';
 import { withLift, withoutRise } from '@/domain/progression/lifts';
 import { about } from '@/domain/progression/wording';
 import { withReasons } from '@/domain/training/reasons';
-import { currentWeek, daysAhead } from '@/domain/training/sessions';
+import { currentWeek, daysAhead, findSession } from '@/domain/training/sessions';
 import type { Context, Profile, Rule, Training } from '@/domain/training/types';
 
 import { isAllowed } from './filter';
-import { areaRule } from './limits';
+import { areaRule, SEVERITY } from './limits';
 
-export const SEVERITY = { min: 1, max: 5, offersRule: 3, endsWorkout: 4 } as const;
+export { SEVERITY };
 
 /** Areas whose pain report waits for the user's yes or no. */
 export const pendingInjuryAreas = ({ injuries }: Profile): Area[] =>
@@ -71,23 +71,32 @@ function holdAfterPain(training: Training, exerciseId: string, context: Context)
   );
 }
 
+export interface Pain {
+  exerciseId: string;
+  area: Area;
+  severity: number;
+  /** For a workout that has just finished; otherwise the running one. */
+  sessionId?: string;
+}
+
 /** Saves the report, which takes the exercise and all else that stresses the area out of today. */
 export const reportPain =
-  (pain: { exerciseId: string; area: Area; severity: number }): Rule =>
+  (pain: Pain): Rule =>
   (training, context) => {
-    const { workout } = training;
-    if (!workout) return training;
-    const { exerciseId, area, severity } = pain;
-    const last = training.painReports.at(-1);
+    const { workout, painReports } = training;
+    const { exerciseId, area, severity, sessionId = workout?.sessionId } = pain;
+    if (!sessionId || !findSession(training.block, sessionId)) return training;
+    const last = painReports.at(-1);
     const secondTap =
-      last?.sessionId === workout.sessionId &&
+      last?.sessionId === sessionId &&
       last.exerciseId === exerciseId &&
       last.area === area &&
       last.severity === severity;
     if (secondTap) return training;
+
     const report = {
       id: context.newId(),
-      sessionId: workout.sessionId,
+      sessionId,
       exerciseId,
       area,
       severity,
@@ -96,8 +105,8 @@ export const reportPain =
     };
     const saved = {
       ...training,
-      painReports: [...training.painReports, report],
-      workout: { ...workout, rest: null },
+      painReports: [...painReports, report],
+      workout: workout && { ...workout, rest: null },
     };
     const held = holdAfterPain(saved, exerciseId, context);
     return settle(

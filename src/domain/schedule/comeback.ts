@@ -5,7 +5,7 @@ import { withReasons } from '@/domain/training/reasons';
 import { isPlanned, sessionsOf, withSession } from '@/domain/training/sessions';
 import type { Rule, Training } from '@/domain/training/types';
 
-const BREAK_DAYS = 14;
+export const BREAK_DAYS = 14;
 
 /** Makes the next `count` sessions, and no others, comeback sessions. */
 export const markComeback = (training: Training, count: number): Training =>

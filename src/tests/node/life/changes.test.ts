@@ -9,7 +9,8 @@ import { refresh } from '@/domain/schedule/refresh';
 import { agendaFor } from '@/domain/schedule/today';
 import { changesSince } from '@/domain/training/reasons';
 import { isToDo, runningSession } from '@/domain/training/sessions';
-import { startWorkout } from '@/domain/workout/lifecycle';
+import { finishWorkout, startWorkout } from '@/domain/workout/lifecycle';
+import { correctSet, logSet } from '@/domain/workout/log';
 import { contextAt } from '@/tests/support/context';
 import {
   aimIn,
@@ -70,6 +71,27 @@ describe('changing the set-up', () => {
       targetLoad: 52.5,
       targetReps: squatSet(healed).repRange[0],
     });
+  });
+
+  test('so does leaving an injury out of the next block', () => {
+    const hurt = applySetup({ injuries: [injury('knee')] })(trained, context);
+    const next = trainingWith({ previous: hurt, injuries: [], on: '2027-01-11' });
+    expect(next.lifts['back-squat'].working.load).toBe(52.5);
+  });
+
+  test('a later correction does not undo the gentle return', () => {
+    const squatted = playWeek(trainingOf('back-squat'), 1, lifting(100, 8));
+    const healed = [[injury('knee')], []].reduce(
+      (state, injuries) => applySetup({ injuries })(state, context),
+      squatted,
+    );
+    const { id } = healed.block.weeks[0].sessions[1];
+    const corrected = correctSet(
+      id,
+      { index: 0, exerciseId: 'back-squat' },
+      { load: 100, reps: 9 },
+    )(healed, context);
+    expect(corrected.lifts['back-squat'].working.load).toBe(90);
   });
 
   test('new days take over from today', () => {
@@ -152,6 +174,31 @@ describe('pain', () => {
       ['knee'],
       [],
     ]);
+  });
+
+  test('answered with no in mid-workout still brings the load back gently', () => {
+    const started = startWorkout(trainingWith(), contextAt('2027-01-04'));
+    const rules = [
+      logSet({ index: 0, exerciseId: 'back-squat' }, { load: 80, reps: 8 }),
+      reportPain({ exerciseId: 'back-squat', area: 'knee', severity: 5 }),
+      answerInjuryOffer('knee', false),
+      finishWorkout,
+    ];
+    expect(
+      squatSet(rules.reduce((state, rule) => rule(state, contextAt('2027-01-04')), started))
+        .targetLoad,
+    ).toBe(70);
+  });
+
+  test('can be reported for a workout that has just finished', () => {
+    const { id } = trained.block.weeks[0].sessions[2];
+    const after = reportPain({
+      sessionId: id,
+      exerciseId: 'back-squat',
+      area: 'knee',
+      severity: 3,
+    })(trained, context);
+    expect([after.painReports.length, plannedIds(after).filter(hurtsKnee)]).toEqual([1, []]);
   });
 
   test('takes back a rise that was waiting', () => {

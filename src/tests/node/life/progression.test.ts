@@ -68,14 +68,36 @@ describe('without a review', () => {
   });
 
   test('missing the range twice running takes 5 to 10% off, and once does not', () => {
-    const once = playSession(trainingOf('back-squat'), '2027-01-04', lifting(100, 6));
-    expect(aimIn(once, 1)[0]).toBe(100);
-    const twice = playSession(once, '2027-01-07', lifting(100, 6));
+    const known = playSession(trainingOf('back-squat'), '2027-01-04', lifting(100, 8));
+    const once = playSession(known, '2027-01-07', lifting(100, 6));
+    expect(aimIn(once, 2)[0]).toBe(100);
+    const twice = playSession(once, '2027-01-11', lifting(100, 6));
     expect(aimIn(twice, 2)).toEqual([95, 8]);
     expect(messagesSince(once, twice)).toEqual([
       'Back squat goes from 100 to 95 kg: two sessions in a row ended under 8 reps.',
     ]);
-    expect(aimIn(playSession(twice, '2027-01-11', lifting(95, 7)), 2)[0]).toBe(95);
+    expect(aimIn(playSession(twice, '2027-01-14', lifting(95, 7)), 3)[0]).toBe(95);
+  });
+
+  test('a failed attempt is never carried forward', () => {
+    const known = playWeek(trainingOf('back-squat'), 1, lifting(60, 8));
+    for (const reps of [0, 2])
+      expect(aimIn(playSession(known, '2027-01-11', lifting(70, reps)), 2)[0]).toBe(60);
+    const first = (reps) =>
+      aimIn(playSession(trainingOf('back-squat'), '2027-01-04', lifting(70, reps)), 1)[0];
+    expect([first(0), first(2)]).toEqual([null, 57.5]);
+  });
+
+  test('a comeback that is too heavy lowers the working load', () => {
+    const trained = playWeek(trainingOf('back-squat'), 1, lifting(100, 8));
+    const once = playSession(trained, '2027-04-05', lifting(90, 2));
+    const twice = playSession(once, '2027-04-08', lifting(80, 2));
+    expect([once, twice].map(({ lifts }) => lifts['back-squat'].working.load)).toEqual([90, 75]);
+  });
+
+  test('a load under the bar is named in the reason', () => {
+    const after = playSession(trainingOf('bench-press'), '2027-01-04', lifting(15, 8));
+    expect(after.changes.at(-1).message).toMatch(/^Bench press shows 20 kg.*You lifted 15 kg/);
   });
 
   test('bodyweight work that is too hard steps down to its easier variant', () => {
@@ -121,6 +143,19 @@ describe('a review', () => {
     const second = reviewed(playSession(first, '2027-01-07', lifting(100, 12)), SUNDAYS[0]);
     expect(aimIn(second, 2)).toEqual([102.5, 8]);
     expect(messagesSince(first, second)).toEqual([]);
+  });
+
+  test('grants nothing for work from before a break', () => {
+    const after = reviewed(playWeek(trainingOf('back-squat'), 1, lifting(100, 12)), '2027-04-04');
+    expect(aimIn(after, 2)[0]).toBe(100);
+  });
+
+  test('loses its rise when the next session falls short', () => {
+    const risen = reviewed(
+      playSession(trainingOf('back-squat'), '2027-01-04', lifting(100, 12)),
+      '2027-01-05',
+    );
+    expect(aimIn(playSession(risen, '2027-01-07', lifting(100, 3)), 2)[0]).toBe(100);
   });
 
   test('uses pound steps for pounds', () => {
