@@ -139,6 +139,31 @@ test('gaps in the form get a message, and a typed note is not lost without a que
   await expect(button(page, 'Done')).toBeVisible();
 });
 
+test('pain on the last set is reported from the Summary, free', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-01-04T10:00') });
+  await seedTraining(page, trainingOf('back-squat'));
+  await page.goto('/');
+  await openWorkout(page);
+  await playWorkout(page);
+  await button(page, 'Report pain').click();
+  await page.getByRole('radio', { name: 'Knee' }).click();
+  await rate(page, 'How strong is it?', 4);
+  await button(page, 'Report pain and stop').click();
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByText(/See a professional/)
+      .first(),
+  ).toBeVisible();
+  await button(page, 'Work around it: knee').click();
+  await expect
+    .poll(() => storedTraining(page))
+    .toMatchObject({
+      painReports: [{ exerciseId: 'back-squat', area: 'knee', severity: 4 }],
+      profile: { injuries: [{ area: 'knee', confirmed: true }] },
+    });
+});
+
 test('Plan lists every reason', async ({ page }) => {
   const training = strongWeek();
   await page.clock.install({ time: new Date('2027-01-09T10:00') });

@@ -27,15 +27,27 @@ const toListItem = ({ id, role, text, createdAt }: ChatMessage): MessageType.Tex
   createdAt: Date.parse(createdAt),
 });
 
-const renderBubble = ({ message }: { message: MessageType.Any }) =>
+/**
+ * Reads the page before the oldest message once that one is drawn. The library's own `onEndReached`
+ * stays silent when a fast scroll lands on the very end.
+ */
+function EarlierPage() {
+  useEffect(() => void loadEarlierChat(), []);
+  return null;
+}
+
+const bubbleFor = (message: MessageType.Any, oldestId?: string) =>
   message.type === 'text' && (
-    <Bubble role={message.author.id === USER.id ? 'user' : 'coach'} text={message.text} />
+    <>
+      {message.id === oldestId && <EarlierPage />}
+      <Bubble role={message.author.id === USER.id ? 'user' : 'coach'} text={message.text} />
+    </>
   );
 
 export function Conversation() {
   const loaded = useChatStore((state) => state.loaded);
   const messages = useChatStore((state) => state.messages);
-  const firstPage = useChatStore((state) => state.firstPage);
+  const oldestId = useChatStore((state) => state.messages[0]?.id);
   useEffect(() => {
     if (!loaded) void loadChat();
   }, [loaded]);
@@ -50,9 +62,7 @@ export function Conversation() {
       dateFormat="D MMMM YYYY"
       timeFormat="HH:mm"
       usePreviewData={false}
-      renderBubble={renderBubble}
-      isLastPage={firstPage === 0}
-      onEndReached={loadEarlierChat}
+      renderBubble={({ message }) => bubbleFor(message, oldestId)}
       // The library's composer follows the keyboard on iOS only. Ours is the page's footer.
       customBottomComponent={() => <StarterStrip />}
       onSendPress={() => undefined}

@@ -1,7 +1,8 @@
 import { Button, Card, Page, toast, Txt } from '@/components/ui';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
 import type { AreaPain } from '@/domain/progression/review';
-import { answerInjuryOffer, SEVERITY } from '@/domain/safety/pain';
+import { SEVERITY } from '@/domain/safety/limits';
+import { answerInjuryOffer } from '@/domain/safety/pain';
 import type { ChangeLog } from '@/domain/training/types';
 import { useTraining } from '@/hooks/use-training';
 import { act } from '@/store/training';

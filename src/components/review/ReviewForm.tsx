@@ -1,6 +1,6 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { AvailabilityFields } from '@/components/setup/AvailabilityFields';
 import {
@@ -59,6 +59,11 @@ interface Props {
 export function ReviewForm({ training, form, action, onSubmit }: Props) {
   const { control, handleSubmit } = form;
   const scroll = useRef<ScrollView>(null);
+  // The note is the last field, and iOS does not scroll to a multiline one by itself.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => shown.remove();
+  }, []);
   const week = upcomingWeek(training.block);
   const sessions = sessionsToReview(training).length;
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 
 import { Blank, goBack, LeaveGuard, Page } from '@/components/ui';
 import { reviewStatus, submitReview, type ReviewAnswers } from '@/domain/progression/review';
@@ -26,7 +26,7 @@ export function WeeklyReview() {
   const today = useToday();
   const subscribed = useHasAccess();
   const form = useForm({ defaultValues: draftFor(training) });
-  const note = useWatch({ control: form.control, name: 'note' });
+  const { isDirty } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const apply = (answers: ReviewAnswers) =>
@@ -77,7 +77,7 @@ export function WeeklyReview() {
           onSubmit={subscribed ? apply : preview}
         />
       )}
-      <LeaveGuard unsaved={note.trim() !== ''} />
+      <LeaveGuard unsaved={isDirty} />
     </>
   );
 }

@@ -21,6 +21,7 @@ import { space } from '@/theme';
 
 import { ExerciseSets } from './ExerciseSets';
 import { CorrectSheet } from './sheets/CorrectSheet';
+import { PainSheet } from './sheets/PainSheet';
 import { TapGuard } from './TapGuard';
 
 interface Props {
@@ -55,6 +56,7 @@ export function Summary({ record, session, justFinished }: Props) {
   const { profile, block } = useTraining();
   const { units } = profile;
   const [correcting, setCorrecting] = useState<Position | null>(null);
+  const [reporting, setReporting] = useState(false);
   const { volumeKg, sets, seconds } = sessionTotals(session, catalogue);
   const hurt = unique(
     record.painReports.flatMap(({ sessionId, area }) => (sessionId === session.id ? area : [])),
@@ -99,7 +101,16 @@ export function Summary({ record, session, justFinished }: Props) {
           text={`You reported pain in your ${listOf(hurt.map((area) => AREA_LABELS[area]))}.`}
         />
       )}
-      {justFinished && <InjuryQuestion />}
+      {justFinished && !reporting && <InjuryQuestion />}
+      {justFinished && (
+        <Button
+          compact
+          kind="secondary"
+          icon="medkit-outline"
+          title="Report pain"
+          onPress={() => setReporting(true)}
+        />
+      )}
       <NextFrame>
         {exerciseRecords(session).map(({ exerciseId, behind }) => {
           const skipped = !behind.some(({ set }) => isLogged(set));
@@ -120,6 +131,15 @@ export function Summary({ record, session, justFinished }: Props) {
           </Card>
         )}
       </NextFrame>
+      {reporting && (
+        <PainSheet
+          sessionId={session.id}
+          exerciseIds={unique(
+            session.items.filter(isLogged).map((set) => set.exerciseId),
+          ).reverse()}
+          onClose={() => setReporting(false)}
+        />
+      )}
       {correcting && (
         <CorrectSheet
           sessionId={session.id}

@@ -5,7 +5,8 @@ import type { Area } from '@/domain/catalogue/vocabulary';
 import { setNextWeek } from '@/domain/plan/next-week';
 import { settle } from '@/domain/plan/settle';
 import { stressesArea } from '@/domain/safety/filter';
-import { pauseAreas, SEVERITY } from '@/domain/safety/pain';
+import { SEVERITY } from '@/domain/safety/limits';
+import { pauseAreas } from '@/domain/safety/pain';
 import { BREAK_DAYS } from '@/domain/schedule/comeback';
 import { withReasons } from '@/domain/training/reasons';
 import {

@@ -12,8 +12,6 @@ import type { Context, Profile, Rule, Training } from '@/domain/training/types';
 import { isAllowed } from './filter';
 import { areaRule, SEVERITY } from './limits';
 
-export { SEVERITY };
-
 /** Areas whose pain report waits for the user's yes or no. */
 export const pendingInjuryAreas = ({ injuries }: Profile): Area[] =>
   injuries.flatMap(({ area, confirmed }) => (confirmed || area === 'other' ? [] : area));

@@ -19,7 +19,8 @@ import { AREA_LABELS } from '@/domain/catalogue/labels';
 import { AREAS, type Area } from '@/domain/catalogue/vocabulary';
 import { capitalise } from '@/domain/common/words';
 import { EMERGENCY_SIGNS, PAIN_ADVICE } from '@/domain/safety/advice';
-import { reportPain, SEVERITY } from '@/domain/safety/pain';
+import { SEVERITY } from '@/domain/safety/limits';
+import { reportPain, type Pain } from '@/domain/safety/pain';
 import type { ChangeLog } from '@/domain/training/types';
 import { finishWorkout } from '@/domain/workout/lifecycle';
 import { act, useTrainingStore } from '@/store/training';
@@ -27,15 +28,11 @@ import { act, useTrainingStore } from '@/store/training';
 import { Announce } from '../feedback';
 import { GuardedButtons } from './GuardedButtons';
 
-interface Pain {
-  exerciseId: string;
-  area: Area;
-  severity: number;
-}
-
 interface Props {
   /** What may have hurt, likeliest first: between exercises there are two. */
   exerciseIds: string[];
+  /** For a workout that has just finished. */
+  sessionId?: string;
   onClose: () => void;
 }
 
@@ -160,14 +157,16 @@ function WaysOn({ pain, onClose }: { pain: Pain; onClose: () => void }) {
 }
 
 /** Asks where and how strong, then says to stop. It stays open if the report ended the workout. */
-export function PainSheet({ exerciseIds, onClose }: Props) {
+export function PainSheet({ exerciseIds, sessionId, onClose }: Props) {
   const { control, handleSubmit } = useForm<Pain>({
     defaultValues: { exerciseId: exerciseIds[0] },
   });
   const { errors } = useFormState({ control });
   const area = useWatch({ control, name: 'area' });
   const [saved, setSaved] = useState<{ pain: Pain; changes: ChangeLog[] } | null>(null);
-  const save = handleSubmit((pain) => setSaved({ pain, changes: act(reportPain(pain)) }));
+  const save = handleSubmit((pain) =>
+    setSaved({ pain, changes: act(reportPain({ ...pain, sessionId })) }),
+  );
 
   const footer = saved ? (
     <GuardedButtons>
