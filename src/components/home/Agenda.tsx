@@ -1,11 +1,11 @@
 import { Notice } from '@/components/ui';
+import { repeatReason } from '@/domain/schedule/reflow';
 import { agendaFor } from '@/domain/schedule/today';
 import type { Training } from '@/domain/training/types';
 import { useDayContext } from '@/hooks/use-today';
 
 import { BlockEnd } from './BlockEnd';
 import { OnHold } from './OnHold';
-import { repeatReason } from './reasons';
 import { RestDay } from './RestDay';
 import { TrainingDay } from './TrainingDay';
 

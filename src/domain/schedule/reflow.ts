@@ -7,7 +7,15 @@ import {
   nextSession,
   withBlock,
 } from '@/domain/training/sessions';
-import type { Context, Reason, Rule, Session, Training, Week } from '@/domain/training/types';
+import type {
+  ChangeLog,
+  Context,
+  Reason,
+  Rule,
+  Session,
+  Training,
+  Week,
+} from '@/domain/training/types';
 
 import { layOut } from './lay-out';
 
@@ -36,6 +44,9 @@ const markOverdue = (sessions: readonly Session[], context: Context): Session[] 
 
 const reflowReason = (message: string): Reason => ({ kind: 'reflow', message, exerciseIds: [] });
 
+const PICKED_UP = 'You had a busy week, so we picked up where you left off.';
+const repeatMessage = (week: Week) => `${PICKED_UP} Week ${week.index} starts again.`;
+
 function pickUp(training: Training, context: Context): Training {
   // Special days were for the dates that the week had, which no longer hold.
   const special = training.block.weeks.filter(
@@ -53,24 +64,23 @@ function pickUp(training: Training, context: Context): Training {
   );
 
   const week = currentWeek(laid.block);
-  const repeats = week && !isBegun(week) ? ` Week ${week.index} starts again.` : '';
   return withReasons(
     laid,
     [
       ...special.map(({ index }) =>
         reflowReason(`Week ${index} is back on your usual days and minutes: its dates moved.`),
       ),
-      reflowReason(`You had a busy week, so we picked up where you left off.${repeats}`),
+      reflowReason(week && !isBegun(week) ? repeatMessage(week) : PICKED_UP),
     ],
     context,
   );
 }
 
-/** Whether the week is being run again because none of it happened the first time. */
-export function isRepeated(week: Week): boolean {
-  return week.sessions.some(
-    (session) => session.status === 'reflowed' && session.date < week.startDate,
-  );
+/** Why the current week is being run again, for as long as it has not begun. */
+export function repeatReason({ block, changes }: Training): ChangeLog | undefined {
+  const week = currentWeek(block);
+  if (!week || isBegun(week)) return undefined;
+  return changes.filter(({ message }) => message === repeatMessage(week)).at(-1);
 }
 
 /** Moves the rest of the block to today when it has slipped. Running it again changes nothing. */

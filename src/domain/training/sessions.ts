@@ -87,10 +87,10 @@ export const slotsOf = (days: readonly PlanDay[]): Slot[] => days.flatMap((day) 
 export const exerciseIdsOf = (days: readonly PlanDay[]): string[] =>
   unique(slotsOf(days).map((slot) => slot.exerciseId));
 
-/** The design days of every week that is not over, special weeks included. */
-export const daysAhead = (block: Block): PlanDay[] =>
-  unique(
-    block.weeks
-      .filter((week) => week.sessions.some(isUnfinished))
-      .flatMap((week) => designOf(week, block)),
-  );
+/** The design's days, and those of any special week that is not over. */
+export const daysAhead = (block: Block): PlanDay[] => [
+  ...block.days,
+  ...block.weeks.flatMap(({ exception, sessions }) =>
+    exception && sessions.some(isUnfinished) ? exception.days : [],
+  ),
+];

@@ -1,5 +1,5 @@
 import { daysBetween, plusDays, weekdayOf } from '@/domain/calendar/dates';
-import { isRepeated } from '@/domain/schedule/reflow';
+import { repeatReason } from '@/domain/schedule/reflow';
 import { refresh } from '@/domain/schedule/refresh';
 import { agendaFor } from '@/domain/schedule/today';
 import { weekStrip } from '@/domain/schedule/week-strip';
@@ -43,7 +43,11 @@ describe('reflow', () => {
         const fresh = trainingWith({ on, trainingDays, sessionMinutes: 20 });
         const after = refreshed(fresh, today);
         const week = currentWeek(after.block);
-        expect([week.index, week.startDate, isRepeated(week)]).toEqual([1, today, true]);
+        expect([week.index, week.startDate, repeatReason(after)]).toEqual([
+          1,
+          today,
+          after.changes.at(-1),
+        ]);
         expect(messagesSince(fresh, after)).toEqual([
           expect.stringContaining('we picked up where you left off'),
         ]);
@@ -68,6 +72,11 @@ describe('reflow', () => {
     expect(datesIn(after, 2)).toEqual(['2027-01-20', '2027-01-22', '2027-01-25']);
     expect(sessionsOf(after.block).filter(({ status }) => status === 'reflowed')).toHaveLength(4);
     expect(after.block.weeks[0].sessions[0]).toBe(begun.block.weeks[0].sessions[0]);
+  });
+
+  test('calls only the missed week a repeat, not the one that moved up behind it', () => {
+    const repeated = refreshed(trainingWith(), '2027-01-14');
+    expect(repeatReason(playWeek(repeated, 1))).toBeUndefined();
   });
 
   test('brings the block back after the date was wrongly set far ahead', () => {
