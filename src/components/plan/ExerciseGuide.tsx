@@ -1,13 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Card, Icon, Sheet, Txt } from '@/components/ui';
+import { Card, Sheet, Txt } from '@/components/ui';
+import { CueCard } from '@/components/workout/CueCard';
 import { catalogue } from '@/data/seed';
 import { EQUIPMENT_LABELS } from '@/domain/catalogue/equipment';
 import { MUSCLE_LABELS } from '@/domain/catalogue/labels';
 import { listOf } from '@/domain/common/words';
 import type { PlannedSet, Profile } from '@/domain/training/types';
 import { formatClock } from '@/domain/workout/wording';
-import { space } from '@/theme';
 
 import { Figures } from './Figures';
 import { loadWanted } from './wording';
@@ -41,19 +39,7 @@ export function ExerciseGuide({ set, profile, onClose }: Props) {
           ]}
         />
       </Card>
-      <Card title="How to do it">
-        {exercise.cues.map((cue) => (
-          <View key={cue} style={styles.cue}>
-            <Icon name="checkmark" tone="done" />
-            <Txt style={styles.words}>{cue}</Txt>
-          </View>
-        ))}
-      </Card>
+      <CueCard exercise={exercise} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cue: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1 },
-});
