@@ -3,16 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { FieldError, Icon, TextField, Touch } from '@/components/ui';
 import { messageProblem } from '@/domain/coach/message';
-import { useHeadStart } from '@/hooks/use-head-start';
 import { colors, radius, space } from '@/theme';
 
-import { ask, replyTo } from './ask';
-
-const PHRASEBOOKS = [() => replyTo('Why is my squat lighter?')];
+import { ask } from './ask';
 
 export function Composer() {
   const [text, setText] = useState('');
-  useHeadStart(PHRASEBOOKS);
   const empty = text.trim() === '';
   const problem = empty ? null : messageProblem(text);
 

@@ -4,14 +4,22 @@ import { Blank, Button, Row, RowGroup, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { starterQuestions, WHAT_I_KNOW } from '@/domain/coach/starters';
 import { DISCLAIMER } from '@/domain/safety/advice';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { useTraining } from '@/hooks/use-training';
 import { space } from '@/theme';
 
-import { ask } from './ask';
+import { ask, replyTo } from './ask';
+
+const PHRASEBOOKS = [() => replyTo('Why is my squat lighter?')];
+
+function useQuestions() {
+  useHeadStart(PHRASEBOOKS);
+  return starterQuestions(useTraining(), catalogue);
+}
 
 /** What an empty chat shows. */
 export function Greeting() {
-  const questions = starterQuestions(useTraining(), catalogue);
+  const questions = useQuestions();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.greeting}>
       <Blank
@@ -33,7 +41,7 @@ export function Greeting() {
 
 /** The same questions in one line, under a chat that has begun. */
 export function StarterStrip() {
-  const questions = starterQuestions(useTraining(), catalogue);
+  const questions = useQuestions();
   return (
     <ScrollView
       horizontal

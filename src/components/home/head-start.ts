@@ -5,6 +5,10 @@ import { FlatList, Modal, TextInput } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ticksAround } from '@/components/progress/axis';
+import { Lifting } from '@/components/workout/Lifting';
+import { RestView } from '@/components/workout/RestView';
+import { RunningWorkout } from '@/components/workout/RunningWorkout';
+import { WarmUp } from '@/components/workout/WarmUp';
 import { startOf } from '@/domain/progress/series';
 import { contextNow } from '@/services/context';
 import { loadHistory } from '@/store/history';
@@ -14,6 +18,7 @@ export const BEYOND_HOME = [
   () => [FlashList, Modal],
   () => [Svg, ticksAround],
   () => loadHistory(startOf('recent', contextNow().today)),
+  () => [RunningWorkout, WarmUp, Lifting, RestView],
   () => [useForm, TextInput],
   () => [Chat, FlatList],
 ];
