@@ -45,7 +45,7 @@ const CUES: readonly Entry<Cue>[] = [
     `no|not|dont|doesnt|without|except|excluding|exclude|avoid|avoiding|skip|ignore|forget|minus|zero,
      nothing|neither|nor|less|hate|dislike|leave|enough|sans|screw|ditch|omit|unbothered,
      anything|everything|all but|bar, apart|aside from, other|rather than, instead of, never want|mind,
-     who cares|needs, couldnt care less, stay|keep away from, lay off, happy with, already have|got|train,
+     who cares, couldnt care less, stay|keep away from, lay off, happy with, already have|got|train,
      cant stand|train|use|work, cant be bothered, too much, tired|bored|sick of training|doing`,
   ),
   cue(

@@ -23,8 +23,10 @@ const closeForgottenWorkout: Rule = (training, context) => {
 };
 
 /** Brings the block up to date with the clock and the profile: at launch, on foreground and at midnight. */
-export const refresh: Rule = (training, context) =>
-  [closeForgottenWorkout, refitIfBlocked, reflow, easeComeback, settle].reduce(
-    (state, rule) => rule(state, context),
-    training,
-  );
+export const refresh: Rule = (training, context) => {
+  const rules = [closeForgottenWorkout, refitIfBlocked, reflow, settle];
+  const current = rules.reduce((state, rule) => rule(state, context), training);
+  // The comeback counts sessions, so it comes after the check that may take one away.
+  const eased = easeComeback(current, context);
+  return eased === current ? current : settle(eased, context);
+};

@@ -99,3 +99,7 @@ test.each(['a'.repeat(10), 'a'.repeat(300), '🍑'.repeat(300)])(
     expect(goalTextProblem(text)).toBeNull();
   },
 );
+
+test('someone "who needs" a part is asking for it', () => {
+  expect(focusOf('marathon runner who needs stronger legs and hips')).toContain('quads');
+});
