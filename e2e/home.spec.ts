@@ -1,10 +1,10 @@
 import { catalogue } from '@/data/seed';
 import { applySetup } from '@/domain/plan/apply-setup';
 import { AREAS } from '@/domain/catalogue/vocabulary';
-import { agendaFor } from '@/domain/schedule/today';
 import { nextSession, sessionsOf } from '@/domain/training/sessions';
 import { startWorkout } from '@/domain/workout/lifecycle';
 import { contextAt } from '@/tests/support/context';
+import { playWeek, trainingOf } from '@/tests/support/plans';
 import { injury, playSession, trainingWith } from '@/tests/support/training';
 
 import { button, onboard, startBlock } from './support/onboard';
@@ -77,11 +77,9 @@ test('a rest day offers recovery, and a quiet way to train anyway', async ({ pag
 });
 
 test('after catching up, Home recommends rest first and says why', async ({ page }) => {
-  // Monday's session a day late, for a goal that works the same muscles again on Wednesday.
-  const caughtUp = catalogue.archetypes
-    .map(({ id }) => playSession(trainingWith({ archetypeId: id }), '2027-01-05'))
-    .find((training) => agendaFor(training, contextAt('2027-01-06')).kind === 'restFirst');
-  await openAt(page, '2027-01-06T10:00', caughtUp);
+  // Monday's squats done on Wednesday, with squats again on Thursday.
+  const built = playWeek(playWeek(trainingOf('back-squat'), 1), 2);
+  await openAt(page, '2027-01-21T10:00', playSession(built, '2027-01-20'));
   await expect(heading(page, 'Rest first')).toBeVisible();
   await expect(page.getByText(/A day of rest first/)).toBeInViewport();
   await expect(button(page, 'Train anyway')).toBeVisible();
