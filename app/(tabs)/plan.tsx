@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ExerciseGuide } from '@/components/plan/ExerciseGuide';
@@ -21,8 +21,6 @@ export default function PlanScreen() {
   // A week picked by hand holds until the plan moves on to another session.
   const [picked, setPicked] = useState<{ index: number; nextId?: string } | null>(null);
   const [guided, setGuided] = useState<PlannedSet | null>(null);
-  // The list draws and measures a screenful at once, so the first frame is given one session.
-  const most = useDeferredValue(Infinity, 1);
   const week =
     block.weeks.find(({ index }) => index === picked?.index && picked.nextId === next?.id) ??
     currentWeek(block) ??
@@ -32,7 +30,7 @@ export default function PlanScreen() {
   return (
     <Page inTabs scroll={false}>
       <FlashList
-        data={week.sessions.filter(({ status }) => status !== 'reflowed').slice(0, most)}
+        data={week.sessions.filter(({ status }) => status !== 'reflowed')}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
