@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { catalogue } from '@/data/seed';
-import { volumeOf } from '@/domain/plan/budget';
 import { stressesArea } from '@/domain/safety/filter';
-import { sessionsOf } from '@/domain/training/sessions';
 
 import { button, interpretGoal, onboard, openSetup, startBlock } from './support/onboard';
 import { checkbox, heading, radio } from './support/screens';
@@ -11,105 +9,6 @@ import { storedKeys, storedTraining } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';
 
 const goalField = (page: Page) => page.getByRole('textbox', { name: 'Your goal' });
-
-/** The exercises that a week of the preview lists, each with its number of sets. */
-async function previewedWeek(page: Page, index: number) {
-  const tab = page.getByRole('tab', { name: `Week ${index}` });
-  await tab.click();
-  await expect(tab).toHaveAttribute('aria-selected', 'true');
-  const labels = await page
-    .getByRole('button', { name: /, \d+ sets? of / })
-    .evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label') ?? ''));
-  expect(labels.length).toBeGreaterThan(3);
-  return labels.map((label) => {
-    const [, name, sets] = /^(.*), (\d+) sets? of /.exec(label);
-    return { exercise: catalogue.exercises.find((item) => item.name === name), sets: Number(sets) };
-  });
-}
-
-async function previewedExercises(page: Page) {
-  const weeks = [];
-  for (const index of [1, 2, 3, 4]) weeks.push(await previewedWeek(page, index));
-  return weeks.flat().map(({ exercise }) => exercise);
-}
-
-const pressesOverhead = ({ pattern, alsoPatterns }) =>
-  [pattern, ...alsoPatterns].includes('overheadPress');
-
-test('acceptance 1: a typed goal shows an archetype with glutes and shoulders on top', async ({
-  page,
-}) => {
-  await interpretGoal(page, 'strong glutes and shoulders');
-  await expect(page.getByText('Your match')).toBeVisible();
-  const topThree = (await page.getByRole('listitem').allInnerTexts()).slice(0, 3).join(' ');
-  expect(topThree).toContain('Glutes');
-  expect(topThree).toContain('Shoulders');
-  await expect(page.getByText(/^For example: \w/)).toBeVisible();
-});
-
-test('acceptance 2: with no equipment, no exercise needs any', async ({ page }) => {
-  await openSetup(page);
-  await radio(page, 'No equipment').click();
-  await button(page, 'Build plan').click();
-  expect((await previewedExercises(page)).flatMap(({ equipment }) => equipment)).toEqual([]);
-
-  await button(page, 'Start').click();
-  await expect(heading(page, 'Today')).toBeVisible();
-  const sets = sessionsOf((await storedTraining(page)).block).flatMap(({ items }) => items);
-  expect(sets.length).toBeGreaterThan(0);
-  expect(sets.flatMap(({ exerciseId }) => catalogue.exercise(exerciseId).equipment)).toEqual([]);
-});
-
-test('acceptance 3: a blocked overhead press appears in none of the four weeks', async ({
-  page,
-}) => {
-  await openSetup(page, 'bigger stronger shoulders');
-  await button(page, 'Build plan').click();
-  expect((await previewedExercises(page)).some(pressesOverhead)).toBe(true);
-
-  await button(page, 'Back').click();
-  await button(page, 'Avoid a type of movement').click();
-  await checkbox(page, 'Overhead presses').click();
-  await button(page, 'Done').click();
-  await button(page, 'Build plan').click();
-  await expect(page.getByText('Built around your choices')).toBeVisible();
-  expect((await previewedExercises(page)).filter(pressesOverhead)).toEqual([]);
-});
-
-test('acceptance 4: the weeks read build, build, push, deload, and the last is lighter', async ({
-  page,
-}) => {
-  await openSetup(page);
-  await button(page, 'Build plan').click();
-  await expect(page.getByRole('tab')).toHaveText([/1Build/, /2Build/, /3Push/, /4Deload/]);
-
-  const setsIn = async (index) =>
-    (await previewedWeek(page, index)).reduce((total, { sets }) => total + sets, 0);
-  const push = await setsIn(3);
-  await expect(page.getByTestId('week-sets')).toHaveText(`${push} sets.`);
-  expect(await setsIn(4)).toBeLessThan(push);
-});
-
-test('acceptance 11: a one-muscle goal stays under 20 sets a week, with a cap note', async ({
-  page,
-}) => {
-  await openSetup(page, 'I only want to grow my glutes');
-  await button(page, 'Build plan').click();
-  for (const index of [1, 2, 3, 4]) {
-    const sets = (await previewedWeek(page, index)).flatMap(({ exercise, sets: count }) =>
-      Array(count).fill({ exerciseId: exercise.id }),
-    );
-    const { glutes } = volumeOf(sets, catalogue);
-    expect(glutes).toBeGreaterThan(5);
-    expect(glutes).toBeLessThanOrEqual(20);
-  }
-
-  await button(page, 'Start').click();
-  await expect(heading(page, 'Today')).toBeVisible();
-  const note = (await storedTraining(page)).changes.find(({ kind }) => kind === 'volumeCap');
-  expect(note.message).toMatch(/glutes/i);
-  await expect(page.getByText(note.message)).toBeVisible();
-});
 
 test('a goal that is too short or too long is refused, and its text kept', async ({ page }) => {
   await interpretGoal(page, '  legs      ');

@@ -40,11 +40,13 @@ const faults = (page, { top, bottom = 0 }) =>
   page.evaluate(
     ([top, bottom]) => {
       const found = [];
+      const shown = (selector) =>
+        [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());
       if (document.body.scrollWidth > innerWidth) found.push('scrolls sideways');
       const stage = document.querySelector('[data-testid=stage]');
       if (stage.scrollHeight > stage.clientHeight)
         found.push(`scrolls by ${stage.scrollHeight - stage.clientHeight}`);
-      for (const number of document.querySelectorAll(
+      for (const number of shown(
         '[data-testid=load], [data-testid=reps], [data-testid=clock], [data-testid=plate]',
       )) {
         const range = document.createRange();
@@ -54,7 +56,7 @@ const faults = (page, { top, bottom = 0 }) =>
         if (wraps || text.width > number.parentElement.clientWidth)
           found.push(`"${number.textContent}" does not fit`);
       }
-      for (const control of document.querySelectorAll('[role=main] [role=button]')) {
+      for (const control of shown('[role=main] [role=button]')) {
         const name = control.getAttribute('aria-label');
         const box = control.getBoundingClientRect();
         const least = /^(More|Less|Fewer) |^Set done$/.test(name) ? 52 : 44;

@@ -6,7 +6,8 @@ import { logNext, secondsIn, setsIn, setsOf, workoutOf } from '@/tests/support/w
 
 import { button } from './support/onboard';
 import { skipWarmUp } from './support/play';
-import { heading, openPlayer } from './support/player';
+import { openPlayer } from './support/player';
+import { heading } from './support/screens';
 import { storedTraining } from './support/seed';
 import { seedSubscriber } from './support/subscribe';
 import { expect, expectAccessible, test } from './support/test';

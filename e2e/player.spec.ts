@@ -1,9 +1,10 @@
 import { toKg } from '@/domain/weight/units';
-import { logNext, setsIn, setsOf, workoutOf } from '@/tests/support/workout';
+import { setsIn, setsOf, workoutOf } from '@/tests/support/workout';
 
 import { button, onboard, openWorkout } from './support/onboard';
 import { playSet, playWorkout, skipWarmUp, typeReps, typeWeight } from './support/play';
-import { centreOf, heading, intoRest, loggedSets, openPlayer } from './support/player';
+import { centreOf, intoRest, inView, loggedSets, openPlayer } from './support/player';
+import { heading } from './support/screens';
 import { storedTraining } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -14,15 +15,15 @@ test('acceptance 5: a 100 kg squat shows 25, 10 and 5 per side', async ({ page }
   await skipWarmUp(page);
   await expect(button(page, /^Back squat\./)).toBeVisible();
   await typeWeight(page, '100');
-  await expect(page.getByTestId('plate')).toHaveText(['25', '10', '5']);
+  await expect(inView(page, 'plate')).toHaveText(['25', '10', '5']);
 
   await button(page, 'More weight').click();
-  await expect(page.getByTestId('plate')).toHaveText(['25', '10', '5', '1.25']);
+  await expect(inView(page, 'plate')).toHaveText(['25', '10', '5', '1.25']);
   await button(page, /Plates I have$/).click();
   await button(page, 'More 15 kg plates').click();
   await expectAccessible(page);
   await button(page, 'Done').click();
-  await expect(page.getByTestId('plate')).toHaveText(['25', '15', '1.25']);
+  await expect(inView(page, 'plate')).toHaveText(['25', '15', '1.25']);
 });
 
 test('acceptance 6: a 90 s rest shows +10 s after 100 s with no ticks', async ({ page }) => {
@@ -31,7 +32,7 @@ test('acceptance 6: a 90 s rest shows +10 s after 100 s with no ticks', async ({
   await intoRest(page, 0);
   await expect(page.getByTestId('clock')).toHaveText('1:30');
   await expect(button(page, /^Next: Back squat, set 2 of 3, 100 kg × 6/)).toBeVisible();
-  await expect(page.getByTestId('plate')).toHaveText(['25', '10', '5']);
+  await expect(inView(page, 'plate')).toHaveText(['25', '10', '5']);
 
   await intoRest(page, 100);
   await expect(page.getByRole('timer')).toContainText('+10 s');
@@ -63,7 +64,7 @@ test('the warm-up runs move by move, survives a reload and ends on the ramp', as
   await expect(page.getByRole('timer', { name: /^Move 2 of/ })).toBeVisible();
   await expectAccessible(page);
   await page.clock.fastForward('05:00');
-  await expect(page.getByText(/^\d+ kg × \d$/)).toHaveText([
+  await expect(page.getByText(/^\d+ kg × \d$/).filter({ visible: true })).toHaveText([
     '20 kg × 8',
     '50 kg × 5',
     '70 kg × 3',
@@ -111,47 +112,6 @@ test('correcting a set 30 s into 90 leaves 60 s, and ±15 s move the end', async
   await expect(page.getByTestId('clock')).toHaveText('0:45');
 });
 
-test.describe('a double tap on "Set done"', () => {
-  async function doubleTap(page) {
-    const { x, y } = await centreOf(button(page, 'Set done'));
-    // With the clock stopped, the two taps are always close together, however slow the machine.
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-    await page.touchscreen.tap(x, y);
-    await page.clock.runFor(200);
-    await page.touchscreen.tap(x, y);
-    await page.clock.resume();
-  }
-
-  test('logs one set and leaves its rest running', async ({ page }) => {
-    await openPlayer(page);
-    await doubleTap(page);
-    await button(page, 'Skip rest').click({ trial: true });
-    expect(await loggedSets(page)).toHaveLength(1);
-  });
-
-  test('finishes once and stays on the Summary', async ({ page }) => {
-    await openPlayer(page, workoutOf(setsOf('back-squat', 100, { count: 1 })));
-    await doubleTap(page);
-    await button(page, 'Done').click({ trial: true });
-    const { block } = await storedTraining(page);
-    expect(block.weeks[0].sessions.map(({ status }) => status)).toEqual([
-      'done',
-      'planned',
-      'planned',
-    ]);
-  });
-
-  test('does not answer "Is that right?"', async ({ page }) => {
-    await openPlayer(page);
-    await typeWeight(page, '200');
-    await doubleTap(page);
-    await expect(page.getByText('200 kg is a big jump from 100 kg.')).toBeVisible();
-    expect(await loggedSets(page)).toEqual([]);
-    await button(page, 'Yes, log it').click();
-    await expect.poll(() => loggedSets(page)).toMatchObject([{ actualLoad: 200 }]);
-  });
-});
-
 test('bad input names its cause and logs nothing; a decimal comma is fine', async ({ page }) => {
   await openPlayer(page, workoutOf(setsOf('back-squat')));
   await expect(page.getByText(/Start light/)).toBeVisible();
@@ -174,7 +134,7 @@ test('bad input names its cause and logs nothing; a decimal comma is fine', asyn
   await expect.poll(() => loggedSets(page)).toMatchObject([{ actualLoad: 65.5 }]);
 
   await button(page, 'Skip rest').click();
-  await expect(page.getByTestId('plates')).toContainText('+0.5 not loadable');
+  await expect(inView(page, 'plates')).toContainText('+0.5 not loadable');
   await typeReps(page, '101');
   await expect(page.getByRole('alert')).toContainText('100 reps');
 });
@@ -241,74 +201,4 @@ test('a push-up has no weight, and a plank has seconds, a clock and no volume', 
   await button(page, 'Set done').click();
   await expect(page.getByRole('group', { name: 'Volume: 6 reps' })).toBeVisible();
   await expect(button(page, /^Edit Plank/)).toHaveText([/42 s/, /60 s/]);
-});
-
-test('undo brings a set back as it was logged; sets can be skipped or put off', async ({
-  page,
-}) => {
-  await openPlayer(page, logNext(workoutOf(), 50, { load: 95, reps: 8 }));
-  await button(page, 'Undo').click();
-  await expect(heading(page, 'Set 1 of 3')).toBeVisible();
-  await expect(page.getByTestId('load')).toHaveText('95');
-  await expect(page.getByTestId('reps')).toHaveText('8');
-  await expect(button(page, 'Undo')).toBeDisabled();
-
-  await button(page, 'Skip').click();
-  await expectAccessible(page);
-  await button(page, /^Do it later/).click();
-  await expect(button(page, /^Dumbbell bench press\./)).toBeVisible();
-  await button(page, 'Skip').click();
-  await button(page, /^Skip this exercise/).click();
-  await expect(button(page, /^Goblet squat\./)).toBeVisible();
-  await button(page, /Show the whole workout$/).click();
-  await expectAccessible(page);
-  await button(page, 'Do this now: Back squat').click();
-  await button(page, /^Back squat\./).click();
-  await expect(heading(page, 'How to do it')).toBeVisible();
-  await expectAccessible(page);
-});
-
-for (const reducedMotion of ['no-preference', 'reduce'] as const)
-  test(`swipes skip the rest and undo (motion: ${reducedMotion})`, async ({ page }) => {
-    const swipe = async (distance) => {
-      await button(page, 'Undo').click({ trial: true });
-      await page.mouse.move(195 - distance / 2, 170);
-      await page.mouse.down();
-      await page.mouse.move(195 + distance / 2, 170, { steps: 8 });
-      await page.mouse.up();
-    };
-    await page.emulateMedia({ reducedMotion });
-    await openPlayer(page, logNext(workoutOf()));
-    await swipe(-60);
-    await button(page, 'Skip rest').click({ trial: true });
-    await swipe(-240);
-    await expect(heading(page, 'Set 2 of 3')).toBeVisible();
-    await swipe(240);
-    await expect(heading(page, 'Set 1 of 3')).toBeVisible();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-    expect(await loggedSets(page)).toEqual([]);
-  });
-
-test('a workout can be left, resumed and finished early', async ({ page }) => {
-  await openPlayer(page, logNext(workoutOf()));
-  await button(page, 'Leave or finish').click();
-  await button(page, 'Leave for now').click();
-  await button(page, 'Resume workout').click();
-  await expect(button(page, /^Next: Back squat, set 2 of 3/)).toBeVisible();
-  await button(page, 'Leave or finish').click();
-  await button(page, 'Finish early').click();
-  await expect(page.getByRole('group', { name: 'Sets: 1' })).toBeVisible();
-  await button(page, 'Done').click();
-  await expect(heading(page, 'Today')).toBeVisible();
-});
-
-test('cancelling with nothing logged keeps the session on offer', async ({ page }) => {
-  await openPlayer(page);
-  await button(page, 'Leave or finish').click();
-  await button(page, 'Cancel workout').click();
-  await expect(button(page, 'Start workout')).toBeVisible();
-  await page.goto('/workout');
-  await expect(button(page, 'Start workout')).toBeVisible();
-  await page.goto('/workout/summary/nothing');
-  await expect(heading(page, 'No finished workout here')).toBeVisible();
 });

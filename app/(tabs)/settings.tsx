@@ -11,8 +11,9 @@ import { useTraining } from '@/hooks/use-training';
 import { answersFrom } from '@/store/setup-answers';
 
 export default function SettingsScreen() {
-  const answers = answersFrom(useTraining().profile);
+  const { profile } = useTraining();
   const [editingPlates, setEditingPlates] = useState(false);
+  const answers = answersFrom(profile);
   return (
     <Page inTabs title="Settings">
       <RowGroup title="Training">

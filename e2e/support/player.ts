@@ -15,8 +15,9 @@ export async function openPlayer(page: Page, training = workoutOf()) {
   await expect(button(page, 'Pain')).toBeVisible();
 }
 
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
+/** The set and its rest each draw the bar, and one of the two is on standby. */
+export const inView = (page: Page, testId: 'plate' | 'plates') =>
+  page.getByTestId(testId).filter({ visible: true });
 
 export const loggedSets = async (page: Page) => setsIn(await storedTraining(page)).filter(isLogged);
 

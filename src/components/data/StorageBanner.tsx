@@ -11,7 +11,8 @@ import { useTask } from './use-task';
 
 /** Pushes the screen down instead of covering it, so that a workout can go on beneath. */
 export function StorageBanner() {
-  const { saveFailed, unreadable } = useStore(storageHealth);
+  const saveFailed = useStore(storageHealth, (health) => health.saveFailed);
+  const unreadable = useStore(storageHealth, (health) => health.unreadable);
   const { top } = useSafeAreaInsets();
   const retry = useTask();
   if (!saveFailed && unreadable !== 'untold') return null;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button, Icon, Touch, Txt, type IconName } from '@/components/ui';
 import { colors, radius, space } from '@/theme';
@@ -18,13 +19,15 @@ export interface MainAction extends Action {
 }
 
 function OtherButton({ title, onPress }: Action) {
+  // Each set brings new handlers, which alone must not draw the buttons again.
+  const press = useLatestCallback(() => onPress?.());
   return (
     <Button
       title={title}
       kind="secondary"
       compact
       disabled={!onPress}
-      onPress={onPress}
+      onPress={press}
       style={styles.other}
     />
   );

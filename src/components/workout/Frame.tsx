@@ -6,13 +6,16 @@ import { Announce } from './feedback';
 import { Stage } from './Stage';
 import { TapGuard } from './TapGuard';
 
-interface Props {
+export interface FrameView {
   /** Names what is on screen. A change slides the content in and holds off a double tap. */
   view: string;
   announcement: string;
   main: MainAction;
-  others: Action[];
   onSwipeLeft?: () => void;
+}
+
+interface Props extends FrameView {
+  others: Action[];
   onSwipeRight?: () => void;
   /** A sheet is over it, whose closing tap must not fall through to the buttons. */
   covered: boolean;

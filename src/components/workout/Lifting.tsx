@@ -17,10 +17,11 @@ import { act } from '@/store/training';
 import { editDraft } from '@/store/workout-draft';
 
 import { ExerciseHeading } from './ExerciseHeading';
-import { Frame } from './Frame';
+import { Frame, type FrameView } from './Frame';
 import { RestView } from './RestView';
 import { SetNumbers } from './SetNumbers';
 import type { OpenSheet } from './sheets/SetSheets';
+import { Standby } from './Standby';
 import { TimerView } from './TimerView';
 import type { CurrentSet } from './use-current-set';
 import { useStage } from './use-stage';
@@ -35,6 +36,8 @@ interface Props {
   open: (sheet: OpenSheet) => void;
   onLog: (entry: Entry) => void;
 }
+
+const endRest = () => void act(skipRest);
 
 /** The working sets: the set to do, its hold against the clock, or the rest before it. */
 export function Lifting({
@@ -70,7 +73,7 @@ export function Lifting({
   const swap = () =>
     open({ kind: 'swap', options: swapOptions(training, exercise.id, contextNow()) });
   const start = () => {
-    act(skipRest);
+    endRest();
     edit({ timer: startHold(entry.reps, exercise.perSide, Date.now()) });
   };
   const stop = (running: Timer) => {
@@ -113,39 +116,37 @@ export function Lifting({
     );
   }
 
-  if (rest && resting)
-    return (
-      <Frame
-        view={`rest ${rest.startedAt}`}
-        covered={covered}
-        announcement={`Rest for ${spokenTime(rest.seconds)}. ${describeNext(position, entry, exercise, units)}`}
-        main={{ title: 'Skip rest', calm: true, onPress: () => act(skipRest) }}
-        others={others}
-        onSwipeLeft={() => act(skipRest)}
-        onSwipeRight={onUndo}
-      >
-        <RestView
-          {...numbers}
-          rest={rest}
-          logged={logged}
-          onCorrect={() => logged && open({ kind: 'correct', position: logged })}
-        />
-      </Frame>
-    );
-
   const lead = hold ? 'Hold finished. ' : rest ? 'Rest is over. ' : '';
+  const frame: FrameView =
+    rest && resting
+      ? {
+          view: `rest ${rest.startedAt}`,
+          announcement: `Rest for ${spokenTime(rest.seconds)}. ${describeNext(position, entry, exercise, units)}`,
+          main: { title: 'Skip rest', calm: true, onPress: endRest },
+          onSwipeLeft: endRest,
+        }
+      : {
+          view: `set ${place}`,
+          announcement: `${lead}${describePosition(position, exercise)}, ${describeSets([entry], exercise, units)}`,
+          main: { title: 'Set done', icon: 'checkmark', onPress: done },
+          onSwipeLeft: onSkip,
+        };
   return (
-    <Frame
-      view={`set ${place}`}
-      covered={covered}
-      announcement={`${lead}${describePosition(position, exercise)}, ${describeSets([entry], exercise, units)}`}
-      main={{ title: 'Set done', icon: 'checkmark', onPress: done }}
-      others={others}
-      onSwipeLeft={onSkip}
-      onSwipeRight={onUndo}
-    >
-      <ExerciseHeading current={current} rest={rest} onDetails={() => open({ kind: 'details' })} />
-      <SetNumbers {...numbers} onStartHold={start} />
+    <Frame {...frame} covered={covered} others={others} onSwipeRight={onUndo}>
+      <Standby shown={!resting}>
+        <ExerciseHeading
+          current={current}
+          rest={resting ? null : rest}
+          onDetails={() => open({ kind: 'details' })}
+        />
+        <SetNumbers {...numbers} onStartHold={start} />
+      </Standby>
+      <RestView
+        {...numbers}
+        rest={resting ? rest : null}
+        logged={logged}
+        onCorrect={() => logged && open({ kind: 'correct', position: logged })}
+      />
     </Frame>
   );
 }

@@ -1,7 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { Page } from '@/components/ui';
 import { findSession, runningSession } from '@/domain/training/sessions';
 import { currentPosition } from '@/domain/workout/position';
 import { useTraining } from '@/hooks/use-training';
@@ -32,7 +31,7 @@ export function Player() {
   const inPain = sheet?.kind === 'pain';
 
   return (
-    <Page ground="navy" scroll={false}>
+    <>
       {workout && session && position ? (
         <RunningWorkout {...{ training, workout, session, position, sheet, setSheet }} />
       ) : (
@@ -43,6 +42,6 @@ export function Player() {
         )
       )}
       {inPain && <PainSheet exerciseIds={sheet.exerciseIds} onClose={() => setSheet(null)} />}
-    </Page>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, NextFrame, Touch, Txt } from '@/components/ui';
+import { Button, Icon, Touch, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import type { Rest } from '@/domain/training/types';
 import { isLoaded } from '@/domain/weight/units';
@@ -20,10 +20,12 @@ import { PlateBar } from './PlateBar';
 import { RestHint } from './RestHint';
 import { Ring } from './Ring';
 import { MAX_TEXT_SCALE, useSizes } from './sizes';
+import { Standby } from './Standby';
 import type { CurrentSet } from './use-current-set';
 
 interface Props {
-  rest: Rest;
+  /** Null between rests, when the view is on standby. */
+  rest: Rest | null;
   /** The set that the rest follows. */
   logged: Position | null;
   current: CurrentSet;
@@ -123,23 +125,26 @@ function RestDetails({ logged, onCorrect, ...next }: Omit<Props, 'rest'>) {
 
 export function RestView({ rest, ...details }: Props) {
   const { aboveRing } = useSizes();
+  const shown = rest !== null;
   return (
-    <View style={[styles.rest, { paddingTop: aboveRing }]}>
-      <Ring
-        caption="Rest"
-        total={rest.seconds}
-        secondsLeftAt={(nowMs) => restSecondsLeft(rest, nowMs)}
-      />
-      {/* The clock answers the tap. */}
-      <NextFrame>
+    <>
+      <Standby shown={shown}>
+        <View style={{ paddingTop: aboveRing }}>
+          <Ring
+            caption="Rest"
+            total={rest?.seconds ?? 0}
+            secondsLeftAt={(nowMs) => (rest ? restSecondsLeft(rest, nowMs) : 0)}
+          />
+        </View>
+      </Standby>
+      <Standby shown={shown} nextFrame>
         <RestDetails {...details} />
-      </NextFrame>
-    </View>
+      </Standby>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  rest: { flexGrow: 1 },
   details: { flexGrow: 1, justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1 },

@@ -1,10 +1,10 @@
-// Modules load on first use. These load with the player, so that the first "Set done" need not wait.
+// Modules load on first use. This loads with the player, so that the first "Set done" need not wait.
 import 'expo-haptics';
-import 'react-native-svg';
 
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Session, Training, Workout } from '@/domain/training/types';
 import { logSet, type Entry } from '@/domain/workout/log';
@@ -14,6 +14,7 @@ import { act } from '@/store/training';
 import { haptics } from './feedback';
 import { Lifting } from './Lifting';
 import { SetSheets, type OpenSheet } from './sheets/SetSheets';
+import { Standby } from './Standby';
 import { TopBar } from './TopBar';
 import { useCurrentSet } from './use-current-set';
 import { useResting } from './use-resting';
@@ -47,6 +48,9 @@ export function RunningWorkout({ training, workout, session, position, sheet, se
     act(logSet(position, entry));
     haptics.logged();
   };
+  const openPain = useLatestCallback(() =>
+    setSheet({ kind: 'pain', exerciseIds: painSuspects(session, position, resting) }),
+  );
   const shared = { training, session, current, covered: sheet !== null };
 
   return (
@@ -57,15 +61,12 @@ export function RunningWorkout({ training, workout, session, position, sheet, se
         current={workout.warmedUp ? position.index : undefined}
         onLeave={() => setSheet({ kind: 'leave' })}
         onOverview={() => setSheet({ kind: 'overview' })}
-        onPain={() =>
-          setSheet({ kind: 'pain', exerciseIds: painSuspects(session, position, resting) })
-        }
+        onPain={openPain}
       />
-      {workout.warmedUp ? (
+      {!workout.warmedUp && <WarmUp {...shared} />}
+      <Standby shown={workout.warmedUp}>
         <Lifting {...shared} rest={workout.rest} resting={resting} open={setSheet} onLog={log} />
-      ) : (
-        <WarmUp {...shared} />
-      )}
+      </Standby>
       <SetSheets
         sheet={sheet}
         session={session}

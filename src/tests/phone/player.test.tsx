@@ -47,6 +47,26 @@ test('the ticking clock renders only itself', async () => {
   expect(useSafeAreaFrame).toHaveBeenCalledTimes(10);
 });
 
+test('the view on standby is out of reach, silent, and up to date when shown', async () => {
+  const player = await openPlayer(workoutOf(undefined, { warmedUp: false }));
+  const announce = player.native.AccessibilityInfo.announceForAccessibility;
+  const reachable = () => ['Set done', 'More weight', 'Rest 15 seconds more'].filter(player.has);
+  expect(reachable()).toEqual([]);
+  expect(announce).toHaveBeenLastCalledWith('Warm-up');
+
+  await player.tap('Skip warm-up');
+  expect(reachable()).toEqual(['Set done', 'More weight']);
+  await player.tap('More weight');
+  await player.tap('Set done');
+  expect(reachable()).toEqual(['Rest 15 seconds more']);
+  expect(player.has('Edit the last set, 102.5 kg × 6')).toBe(true);
+  expect(player.has(/^Next: Back squat, set 2 of 3, 102.5 kg × 6/)).toBe(true);
+
+  await player.tap('Skip rest');
+  expect(reachable()).toEqual(['Set done', 'More weight']);
+  expect(player.has('Weight, 102.5 kg')).toBe(true);
+});
+
 test('a rest that runs out buzzes once and is announced; a skipped one does not buzz', async () => {
   const player = await openPlayer(workoutOf(setsOf('back-squat', 100, { restSec: 5 })));
   const announce = player.native.AccessibilityInfo.announceForAccessibility;

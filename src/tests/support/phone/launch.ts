@@ -4,6 +4,10 @@ process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 let quit = () => {};
 afterEach(() => quit());
 
+/** The test renderer marks what a hidden `Activity` holds, but its queries still find it. */
+const isShown = (element) =>
+  !element || (!element._fiber.stateNode?.isHidden && isShown(element.parent));
+
 /**
  * Starts the real app from its routes, as after being killed: every module is new, and only
  * storage and the lock screen are as the last run left them.
@@ -38,13 +42,13 @@ export async function launchApp(initialUrl = '/') {
     settle,
     /** Presses the control with this name. Earlier tabs stay mounted, so it takes the latest. */
     async tap(label) {
-      fireEvent.press(screen.getAllByLabelText(label).at(-1));
+      fireEvent.press(screen.getAllByLabelText(label).findLast(isShown));
       await settle();
     },
     async type(label, text) {
       fireEvent.changeText(screen.getByLabelText(label), text);
       await settle();
     },
-    has: (label) => screen.queryByLabelText(label) !== null,
+    has: (label) => screen.queryAllByLabelText(label).some(isShown),
   };
 }

@@ -1,0 +1,119 @@
+import { logNext, setsOf, workoutOf } from '@/tests/support/workout';
+
+import { button } from './support/onboard';
+import { typeWeight } from './support/play';
+import { centreOf, loggedSets, openPlayer } from './support/player';
+import { heading } from './support/screens';
+import { storedTraining } from './support/seed';
+import { expect, expectAccessible, test } from './support/test';
+
+test('undo brings a set back as it was logged; sets can be skipped or put off', async ({
+  page,
+}) => {
+  await openPlayer(page, logNext(workoutOf(), 50, { load: 95, reps: 8 }));
+  await button(page, 'Undo').click();
+  await expect(heading(page, 'Set 1 of 3')).toBeVisible();
+  await expect(page.getByTestId('load')).toHaveText('95');
+  await expect(page.getByTestId('reps')).toHaveText('8');
+  await expect(button(page, 'Undo')).toBeDisabled();
+
+  await button(page, 'Skip').click();
+  await expectAccessible(page);
+  await button(page, /^Do it later/).click();
+  await expect(button(page, /^Dumbbell bench press\./)).toBeVisible();
+  await button(page, 'Skip').click();
+  await button(page, /^Skip this exercise/).click();
+  await expect(button(page, /^Goblet squat\./)).toBeVisible();
+  await button(page, /Show the whole workout$/).click();
+  await expectAccessible(page);
+  await button(page, 'Do this now: Back squat').click();
+  await button(page, /^Back squat\./).click();
+  await expect(heading(page, 'How to do it')).toBeVisible();
+  await expectAccessible(page);
+});
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const)
+  test(`swipes skip the rest and undo (motion: ${reducedMotion})`, async ({ page }) => {
+    const swipe = async (distance) => {
+      await button(page, 'Undo').click({ trial: true });
+      await page.mouse.move(195 - distance / 2, 170);
+      await page.mouse.down();
+      await page.mouse.move(195 + distance / 2, 170, { steps: 8 });
+      await page.mouse.up();
+    };
+    await page.emulateMedia({ reducedMotion });
+    await openPlayer(page, logNext(workoutOf()));
+    await swipe(-60);
+    await button(page, 'Skip rest').click({ trial: true });
+    await swipe(-240);
+    await expect(heading(page, 'Set 2 of 3')).toBeVisible();
+    await swipe(240);
+    await expect(heading(page, 'Set 1 of 3')).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(await loggedSets(page)).toEqual([]);
+  });
+
+test('a workout can be left, resumed and finished early', async ({ page }) => {
+  await openPlayer(page, logNext(workoutOf()));
+  await button(page, 'Leave or finish').click();
+  await button(page, 'Leave for now').click();
+  await button(page, 'Resume workout').click();
+  await expect(button(page, /^Next: Back squat, set 2 of 3/)).toBeVisible();
+  await button(page, 'Leave or finish').click();
+  await button(page, 'Finish early').click();
+  await expect(page.getByRole('group', { name: 'Sets: 1' })).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+});
+
+test('cancelling with nothing logged keeps the session on offer', async ({ page }) => {
+  await openPlayer(page);
+  await button(page, 'Leave or finish').click();
+  await button(page, 'Cancel workout').click();
+  await expect(button(page, 'Start workout')).toBeVisible();
+  await page.goto('/workout');
+  await expect(button(page, 'Start workout')).toBeVisible();
+  await page.goto('/workout/summary/nothing');
+  await expect(heading(page, 'No finished workout here')).toBeVisible();
+});
+
+test.describe('a double tap on "Set done"', () => {
+  async function doubleTap(page) {
+    const { x, y } = await centreOf(button(page, 'Set done'));
+    // With the clock stopped, the two taps are always close together, however slow the machine.
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(200);
+    await page.touchscreen.tap(x, y);
+    await page.clock.resume();
+  }
+
+  test('logs one set and leaves its rest running', async ({ page }) => {
+    await openPlayer(page);
+    await doubleTap(page);
+    await button(page, 'Skip rest').click({ trial: true });
+    expect(await loggedSets(page)).toHaveLength(1);
+  });
+
+  test('finishes once and stays on the Summary', async ({ page }) => {
+    await openPlayer(page, workoutOf(setsOf('back-squat', 100, { count: 1 })));
+    await doubleTap(page);
+    await button(page, 'Done').click({ trial: true });
+    const { block } = await storedTraining(page);
+    expect(block.weeks[0].sessions.map(({ status }) => status)).toEqual([
+      'done',
+      'planned',
+      'planned',
+    ]);
+  });
+
+  test('does not answer "Is that right?"', async ({ page }) => {
+    await openPlayer(page);
+    await typeWeight(page, '200');
+    await doubleTap(page);
+    await expect(page.getByText('200 kg is a big jump from 100 kg.')).toBeVisible();
+    expect(await loggedSets(page)).toEqual([]);
+    await button(page, 'Yes, log it').click();
+    await expect.poll(() => loggedSets(page)).toMatchObject([{ actualLoad: 200 }]);
+  });
+});
