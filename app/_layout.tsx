@@ -17,12 +17,11 @@ import { fontFiles } from '@/theme/font-files';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Every route that reads the plan. The first is where a refused route lands. */
+/** With the player, every route that reads the plan. The first is where a refused route lands. */
 const NEED_A_PLAN = [
   '(tabs)',
   'settings/[section]',
   'history',
-  'workout/index',
   'workout/summary/[sessionId]',
   'review',
   'reasons',
@@ -43,6 +42,8 @@ function Routes() {
         {NEED_A_PLAN.map((name) => (
           <Stack.Screen key={name} name={name} />
         ))}
+        {/* A swipe to the right is Undo here, so it must not also be iOS's way back. */}
+        <Stack.Screen name="workout/index" options={{ gestureEnabled: false }} />
       </Stack.Protected>
       <Stack.Protected guard={!hasPlan}>
         <Stack.Screen name="onboarding/index" />

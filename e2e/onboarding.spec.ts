@@ -4,6 +4,7 @@ import { catalogue } from '@/data/seed';
 import { stressesArea } from '@/domain/safety/filter';
 
 import { button, interpretGoal, onboard, openSetup, startBlock } from './support/onboard';
+import { previewedExercises, previewedWeek } from './support/preview';
 import { checkbox, heading, radio } from './support/screens';
 import { storedKeys, storedTraining } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';

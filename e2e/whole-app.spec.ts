@@ -4,11 +4,11 @@ import { trainingWith } from '@/tests/support/training';
 
 import { button, onboard, openWorkout } from './support/onboard';
 import { playWorkout } from './support/play';
+import { heading, tab } from './support/screens';
 import { seedTraining } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const openTab = (page, name) => tab(page, name).click();
 
 test.beforeEach(({ page }) => page.clock.install({ time: new Date('2027-01-04T10:00') }));
 
@@ -124,3 +124,18 @@ for (const hasPlan of [false, true]) {
     }
   });
 }
+
+test('the keyboard reaches nothing on a tab that is out of sight', async ({ page }) => {
+  await seedTraining(page, trainingWith());
+  await page.goto('/');
+  await openTab(page, 'Settings');
+  await expect(button(page, /^Export data/)).toBeVisible();
+  await openTab(page, 'Home');
+  const reached = new Set();
+  for (let press = 0; press < 25; press++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => document.activeElement.getAttribute('aria-label')));
+  }
+  expect(reached).toContain('Start workout');
+  expect([...reached].filter((label) => /^(Equipment|Export data)/.test(label))).toEqual([]);
+});

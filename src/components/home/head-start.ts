@@ -1,6 +1,6 @@
 import { Chat } from '@flyerhq/react-native-chat-ui';
 import { FlashList } from '@shopify/flash-list';
-import { useForm } from 'react-hook-form';
+import { createFormControl } from 'react-hook-form';
 import { FlatList, Modal, TextInput } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -19,6 +19,6 @@ export const BEYOND_HOME = [
   () => [Svg, ticksAround],
   () => loadHistory(startOf('recent', contextNow().today)),
   () => [RunningWorkout, WarmUp, Lifting, RestView],
-  () => [useForm, TextInput],
+  () => [createFormControl(), TextInput],
   () => [Chat, FlatList],
 ];

@@ -1,7 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, palettes, space, type GroundName } from '@/theme';
@@ -71,7 +78,7 @@ export function Page({
         <SafeAreaView
           role="main"
           edges={inTabs ? ['top', 'left', 'right'] : undefined}
-          style={styles.column}
+          style={[styles.column, !focused && styles.outOfSight]}
         >
           {back ? (
             <BackBar onBack={back === true ? goBack : back}>
@@ -109,6 +116,8 @@ export function Page({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  // A browser stacks the other tabs under the one in view, and would lay out and focus them too.
+  outOfSight: (Platform.OS === 'web' ? { contentVisibility: 'hidden' } : {}) as ViewStyle,
   heading: { gap: 2, marginBottom: space.xs },
   content: { paddingHorizontal: space.lg, paddingTop: 20, gap: space.md },
   underBar: { paddingTop: space.xs },
