@@ -5,7 +5,7 @@ import { limitsInSession, obstacleText } from '@/domain/safety/limits';
 import { availabilityIn, isLogged, isToDo, isUnfinished } from '@/domain/training/sessions';
 import type { PlannedSet, Reason, Session, Training, Week } from '@/domain/training/types';
 
-import { CEILING, sessionSeconds, setSeconds, volumeOf } from './budget';
+import { CEILING, overrunOf, pastCeiling, setSeconds, volumeOf } from './budget';
 
 /** One set that the guard took out. */
 export interface Cut {
@@ -53,7 +53,7 @@ export function guardWeek(
       });
     }
 
-    let overrun = sessionSeconds(kept(session), sessionMinutes, catalogue) - sessionMinutes * 60;
+    let overrun = overrunOf(kept(session), sessionMinutes, catalogue);
     for (const set of fromTheEnd(session)) {
       if (overrun <= 0) break;
       overrun -= setSeconds(catalogue.exercise(set.exerciseId), set);
@@ -69,11 +69,11 @@ export function guardWeek(
   const volume = volumeOf(week.sessions.flatMap(kept), catalogue);
   for (const session of [...open].reverse()) {
     for (const set of fromTheEnd(session)) {
-      const { muscles } = catalogue.exercise(set.exerciseId);
-      const over = muscles.find(({ muscle }) => volume[muscle] > ceiling);
+      const exercise = catalogue.exercise(set.exerciseId);
+      const over = pastCeiling(exercise, volume, profile.experience);
       if (!over) continue;
-      for (const { muscle, weight } of muscles) volume[muscle] -= weight;
-      const cause = `your ${MUSCLE_LABELS[over.muscle]} would pass the ceiling of ${ceiling} sets a week`;
+      for (const { muscle, weight } of exercise.muscles) volume[muscle] -= weight;
+      const cause = `your ${MUSCLE_LABELS[over]} would pass the ceiling of ${ceiling} sets a week`;
       cut(session, set, { whole: false, kind: 'volumeCap', cause });
     }
   }

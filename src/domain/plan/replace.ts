@@ -1,20 +1,18 @@
 import type { Catalogue, Exercise } from '@/domain/catalogue/types';
-import { sumOf } from '@/domain/common/lists';
 import { introduce } from '@/domain/progression/lifts';
 import { isAllowed } from '@/domain/safety/filter';
 import { slotsOf, withBlock } from '@/domain/training/sessions';
-import type { Context, PlanDay, Slot, Training } from '@/domain/training/types';
+import type { Context, PlanDay, Training } from '@/domain/training/types';
 
-import { CEILING, setSeconds, volumeOf, warmUpSeconds } from './budget';
+import { overrunOf, pastCeiling, volumeOf } from './budget';
 import { prescriptionFor, rampedReps } from './design/prescription';
 
-const pushSets = (slot: Slot) => slot.sets[2];
-
-function pushSeconds(slot: Slot, catalogue: Catalogue): number {
-  const exercise = catalogue.exercise(slot.exerciseId);
-  const targetReps = rampedReps(exercise, slot.repRange[0], 2, slot.repRange[1]);
-  return pushSets(slot) * setSeconds(exercise, { targetReps, restSec: slot.restSec });
-}
+/** A day's sets in the push week, its longest. */
+const pushSets = ({ slots }: PlanDay, catalogue: Catalogue) =>
+  slots.flatMap(({ exerciseId, sets, repRange: [low, high], restSec }) => {
+    const targetReps = rampedReps(catalogue.exercise(exerciseId), low, 2, high);
+    return Array.from({ length: sets[2] }, () => ({ exerciseId, targetReps, restSec }));
+  });
 
 /** The design with one exercise in another's place, or null if its push week would then not fit. */
 function replaceInDays(
@@ -42,18 +40,9 @@ function replaceInDays(
       slot.exerciseId === from.id ? { ...slot, ...prescription, exerciseId: to.id } : slot,
     ),
   }));
-  const inTime = replaced.every(
-    (day) =>
-      warmUpSeconds(minutes) + sumOf(day.slots, (slot) => pushSeconds(slot, catalogue)) <=
-      minutes * 60,
-  );
-  const volume = volumeOf(
-    slotsOf(replaced).flatMap((slot) => Array<Slot>(pushSets(slot)).fill(slot)),
-    catalogue,
-  );
-  return inTime && to.muscles.every(({ muscle }) => volume[muscle] <= CEILING[experience])
-    ? replaced
-    : null;
+  const sessions = replaced.map((day) => pushSets(day, catalogue));
+  if (sessions.some((sets) => overrunOf(sets, minutes, catalogue) > 0)) return null;
+  return pastCeiling(to, volumeOf(sessions.flat(), catalogue), experience) ? null : replaced;
 }
 
 /** Puts one exercise in another's place for the rest of the block, or gives null if it cannot go there. */

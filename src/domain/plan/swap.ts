@@ -15,7 +15,7 @@ import {
 } from '@/domain/training/sessions';
 import type { Context, PlannedSet, Rule, Training } from '@/domain/training/types';
 
-import { CEILING, sessionSeconds, volumeOf } from './budget';
+import { overrunOf, pastCeiling, volumeOf } from './budget';
 import { prescriptionFor } from './design/prescription';
 import { replaceInPlan } from './replace';
 import { settle } from './settle';
@@ -92,14 +92,12 @@ function swappedToday(
     set === left[0] ? fresh : left.includes(set) ? [] : set,
   );
 
-  if (sessionSeconds(items, sessionMinutes, catalogue) > sessionMinutes * 60) return null;
+  if (overrunOf(items, sessionMinutes, catalogue) > 0) return null;
   const volume = volumeOf(
     week.sessions.flatMap((other) => (other === session ? items : other.items)),
     catalogue,
   );
-  return to.muscles.every(({ muscle }) => volume[muscle] <= CEILING[profile.experience])
-    ? items
-    : null;
+  return pastCeiling(to, volume, profile.experience) ? null : items;
 }
 
 /** Alternatives for an exercise of the running workout, best first. */

@@ -1,3 +1,5 @@
+import type { Area } from '@/domain/catalogue/vocabulary';
+
 export const DISCLAIMER =
   'This app gives coaching, not medical advice. If something hurts, stop, rest and see a professional.';
 
@@ -12,3 +14,6 @@ export const EMERGENCY_SIGNS =
 
 export const EMERGENCY_ADVICE =
   'Stop and seek emergency care now. Call your local emergency number, or ask someone nearby to call. Do not drive yourself, and do not go back to the workout.';
+
+/** Pain here puts the emergency signs first, however mild it is. */
+export const mayBeEmergency = (area: Area | undefined): boolean => area === 'chest';

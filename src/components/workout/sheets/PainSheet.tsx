@@ -18,7 +18,7 @@ import { catalogue } from '@/data/seed';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
 import { AREAS, type Area } from '@/domain/catalogue/vocabulary';
 import { capitalise } from '@/domain/common/words';
-import { EMERGENCY_SIGNS, PAIN_ADVICE } from '@/domain/safety/advice';
+import { EMERGENCY_SIGNS, mayBeEmergency, PAIN_ADVICE } from '@/domain/safety/advice';
 import { SEVERITY } from '@/domain/safety/limits';
 import { reportPain, type Pain } from '@/domain/safety/pain';
 import type { ChangeLog } from '@/domain/training/types';
@@ -38,7 +38,7 @@ interface Props {
 
 /** The emergency signs are always here, and lead when the area is the chest. */
 function WithEmergencySigns({ area, children }: { area?: Area; children: ReactNode }) {
-  const leads = area === 'chest';
+  const leads = mayBeEmergency(area);
   return (
     <>
       {leads && (
@@ -147,7 +147,7 @@ function WaysOn({ pain, onClose }: { pain: Pain; onClose: () => void }) {
     },
   };
   const goOn = { title: 'Go on to other exercises', onPress: onClose };
-  const serious = pain.severity >= SEVERITY.endsWorkout || pain.area === 'chest';
+  const serious = pain.severity >= SEVERITY.endsWorkout || mayBeEmergency(pain.area);
   return (
     <>
       <Button {...(serious ? end : goOn)} />
