@@ -95,7 +95,7 @@ export const DAY = {
   /** A strength goal opens the day with one of its lifts. */
   opensWithPractice: 5,
   /** Work for the half of the body that the day leaves to others. */
-  offTheme: -6,
+  offTheme: -13,
   /** On a day for the whole body, two lifts for the same half of it. */
   sameHalf: -0.4,
   /** Each pair of exercises that are alike, from least to most. */

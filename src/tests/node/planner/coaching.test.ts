@@ -109,6 +109,20 @@ test.each([[[1, 2, 4, 5]], [[1, 3, 5, 6]], [[0, 2, 4, 6]], [[1, 2, 3, 4]]])(
   },
 );
 
+test('experienced powerlifter, 4 x 75: the day after legs leaves them alone', () => {
+  const { days } = designFor({
+    archetypeId: 'powerlifting',
+    experience: 'experienced',
+    trainingDays: [1, 2, 4, 5],
+    sessionMinutes: 75,
+  });
+  const worksLegs = ({ slots }) =>
+    slots.some(({ exerciseId }) =>
+      ['knee', 'hip'].includes(regionOf(catalogue.exercise(exerciseId))),
+    );
+  expect(days.map(worksLegs)).toEqual([true, false, true, false]);
+});
+
 test.each([[[1, 2, 3, 4, 5]], [[1, 2, 4, 5, 6]], [[0, 1, 3, 4, 5]]])(
   'experienced, glutes, 5 x 60 on days %j: a thrust, a hinge, a lunge, abduction and a cap note',
   (trainingDays) => {
