@@ -59,11 +59,11 @@ const PHRASES = {
     when .. train|workout|session, i|we train|training|lift|lifting today|tomorrow, coming up, up next`,
   cues: `how do|to|should|can|does|would, form|technique|cue|tip|teach|explain|properly|correctly|stance|grip|depth|tempo|setup,
     how deep|low|wide|far|high|fast, set up, should|where|do my|the .. go|be|point|touch|stay|bend|flare|lock,
-    should|do i .. keep|lock|bend|arch|touch|lean|look, where .. put|place|look, cave|caving|round|rounding|arch|flare|flaring,
+    should|do i .. keep|lock|bend|arch|touch|lean|look, where .. put|place|look, heels lift|lifting|rise|come, cave|caving|collapse|round|rounding|arch|flare|flaring,
     breathe|breathing|brace|bracing, talk|walk me through, bad|safe|ok|okay for`,
   why: 'why|purpose|reason|benefit, point of, how come',
   exercisesFor: `exercise|grow|growing|growth|build|strengthen|bigger|stronger|train|work|worked|working|target|tone,
-    small|skinny|lagging|activate|activation|engage|pump, weak point|spot, switch on`,
+    small|skinny|narrow|lagging|activate|activation|engage|pump, weak point|spot, switch on`,
   plan: `plan|programme|program|block|routine|split|schedule|goal, what|which week, this week, how am i doing`,
   thanks: 'thanks|thank|thx|cheers|ty',
   hello:

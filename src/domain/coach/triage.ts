@@ -3,7 +3,7 @@ import { BODY_PARTS, inBodySense, isPart, type Part } from '@/domain/language/bo
 import { HURTS, isHurt, type Condition, type Hurt } from '@/domain/language/hurt';
 import { lazy } from '@/domain/language/lazy';
 import { anyOf, blankOut, phrasebook, type Found } from '@/domain/language/phrasebook';
-import { STOP } from '@/domain/language/words';
+import { isBreak, STOP } from '@/domain/language/words';
 
 import { intentsIn, type Intent } from './intents';
 import {
@@ -45,7 +45,12 @@ const isSevere = anyOf(SEVERE_WORDS);
 const isBurning = anyOf('burn|burning');
 
 const asksHow = anyOf('how|should|where|which|do');
-const owns = anyOf('my|left|right');
+const asksWhat = anyOf('how|what');
+const asksLeave = anyOf('can|should|shall');
+const owns = anyOf('my|his|her|left|right');
+const denies = anyOf('not|isnt|arent|dont|doesnt|no');
+const namesWorkout = anyOf('day|workout|session');
+const describesBuild = anyOf('long|short|fine|good|great');
 
 /** Where soreness is not to be taken for ordinary: joints, the spine and the chest. */
 const DELICATE: (Area | null)[] = ['shoulder', 'lowerBack', 'chest'];
@@ -70,6 +75,46 @@ function withoutHarmless(stems: readonly string[], names: readonly Found<unknown
   return blankOut(stems, spans);
 }
 
+/** The spans between the words that `divides` picks. A break belongs to neither side. */
+function spansOf(stems: readonly string[], divides: (word: string, at: number) => boolean) {
+  const edges = stems.flatMap((word, at) => (divides(word, at) ? at : []));
+  const starts = [0, ...edges.map((at) => (isBreak(stems[at]) ? at + 1 : at))];
+  return starts.map((start, at) => [start, edges[at] ?? stems.length] as const);
+}
+
+/**
+ * Whether a clause speaks of someone's body and asks nothing known. The question in "my knee is
+ * twice the size, how do I squat" does not explain the remark before it.
+ */
+function remarksOnBody(
+  mentions: readonly Found<Part>[],
+  stems: readonly string[],
+  asked: readonly string[],
+): boolean {
+  const opensClause = (word: string, at: number) =>
+    isBreak(word) ||
+    (asksLeave(word) &&
+      stems[at + 1] === 'i' &&
+      !asksHow(stems[at - 1]) &&
+      !asksWhat(stems[at - 1])) ||
+    asksWhat(word);
+  return spansOf(stems, opensClause).some(([from, to]) => {
+    const clause = asked.slice(from, to);
+    return (
+      mentions.some(
+        ({ start, end }) =>
+          start >= from &&
+          start < to &&
+          !namesWorkout(stems[end]) &&
+          (owns(stems[start - 1]) || (start === 0 && clause.length > 2)),
+      ) &&
+      !asksHow(clause[0]) &&
+      !(describesBuild(clause.at(-1)) && !clause.some(denies)) &&
+      intentsIn(clause).every((intent) => LOOSE_INTENTS.includes(intent))
+    );
+  });
+}
+
 function levelOf(stems: readonly string[], asked: readonly string[]): Level {
   const books = triageBooks();
   const found = inBodySense(books.body.scan(stems), stems);
@@ -90,21 +135,15 @@ function levelOf(stems: readonly string[], asked: readonly string[]): Level {
   // Tight hamstrings ask for a stretch; a tight week asks for nothing.
   if (sore.some((word) => !isTightness(word))) return stems.some(isSevere) ? 'pain' : 'soreness';
 
-  const ownBody = mentions.some(
-    ({ start }) => owns(stems[start - 1]) || (start === 0 && stems.length > 2),
-  );
-  const unexplained = () =>
-    !asksHow(stems[0]) && intentsIn(asked).every((intent) => LOOSE_INTENTS.includes(intent));
-  return ownBody && unexplained() ? 'vague' : 'none';
+  return remarksOnBody(mentions, stems, asked) ? 'vague' : 'none';
 }
 
 /** The gravest reading of a message: as a whole, or of any one sentence. */
 export function triage(allStems: readonly string[], names: readonly Found<unknown>[]): Triage {
   const stems = withoutHarmless(allStems, names);
-  const stops = stems.flatMap((word, at) => (word === STOP ? at : []));
-  const sentences = [-1, ...stops].map((stop, at) => [stop + 1, stops[at]]);
+  const sentences = spansOf(stems, (word) => word === STOP);
   const unnamed = blankOut(allStems, names);
-  const levels = [[0], ...(stops.length > 0 ? sentences : [])].map((span) =>
+  const levels = [[0], ...(sentences.length > 1 ? sentences : [])].map((span) =>
     levelOf(stems.slice(...span), allStems.slice(...span)),
   );
   return {

@@ -11,12 +11,16 @@ const sign = (kind: Sign['kind'], ...groups: string[]): Entry<Sign> => [groups.j
 const CHEST = 'chest|heart|sternum|breastbone';
 const SQUEEZE =
   'pain|painful|hurt|hurting|ache|aching|tight|tightness|tightening|tightens|tightened|pressure|' +
-  'squeezing|squeezed|crushing|crushed|heaviness|discomfort|constricted|stabbing|clenching|vice|burning|burns';
+  'squeezing|squeezed|crushing|crushed|heaviness|discomfort|constricted|stabbing|clenching|vice|burning|burns|' +
+  'agony|killing|kills|sharp|stab|stabby|twinge|throbbing|cramp|cramping|spasm|fire|clutching|clutched';
 const WENT = 'went|goes|going|gone|turned|turning|turns';
 const CANT =
   'cant|couldnt|unable|hard|struggling|struggle|trouble|difficulty|difficult|barely|hardly';
 const URINE = 'urine|pee|piss|wee|peeing|pissing|weeing|peed|urinating';
-const DARK = 'dark|darker|brown|brownish|black|cola|coke|tea|coffee|red|blood|bloody|rusty';
+const DARK =
+  'dark|darker|brown|brownish|black|cola|coke|tea|coffee|red|blood|bloody|rusty|pepsi|guinness|gravy';
+const PERSON =
+  'he|she|hes|shes|dad|mum|mom|wife|husband|partner|friend|mate|son|daughter|someone|guy';
 const NUMB = 'numb|numbness|tingling|tingly';
 const SADDLE = 'groin|crotch|saddle|genitals|privates|perineum';
 
@@ -24,40 +28,44 @@ const HEART = `${CHEST} .. ${SQUEEZE}, ${SQUEEZE}|heavy feeling|sensation? sprea
   ${SQUEEZE} in|on the? left|right|middle|centre|center side? of my|the ${CHEST}, ${SQUEEZE} on|of my|the ${CHEST},
   tight|painful|aching|crushing ${CHEST}, ${SQUEEZE} in|down .. and my? ${CHEST},
   ${CHEST} feels|felt|is|was|went|got|gets really|very|so|all? heavy|funny|weird|strange,
-  elephant|sitting|sat|standing|band .. my ${CHEST}, a weight|brick|rock on my ${CHEST},
+  elephant|sitting|sat|standing|stood|band|belt .. my|his|her ${CHEST}, ${CHEST} .. like .. stood|sat|sitting|standing|elephant|explode|burst,
+  holding|grabbing|grabbed|gripping his|her|their ${CHEST}, crushing|squeezing pressure|pain|feeling|sensation,
+  ${CHEST} and my? left|right|upper? arm|shoulder|back|neck .. ${SQUEEZE}, like|think im|hes|shes dying, a weight|brick|rock on my ${CHEST},
   heart|heartbeat|pulse .. all over the place, heart|heartbeat .. out of rhythm|my, heart attack, cardiac arrest, angina|palpitations|arrhythmia,
   heart|heartbeat|pulse .. skipping|skips|skipped|fluttering|flutters|irregular|irregularly|erratic|uneven,
   heart|heartbeat|pulse .. racing, heart|heartbeat|pulse .. wont|doesnt|isnt|hasnt slow|slowing|slowed|settle|stop|calm|come,
   irregular|racing|erratic|fluttering heart|heartbeat|pulse, ${SQUEEZE}|spreading|radiating .. jaw and .. arm,
-  pressure|squeezing|crushing|tightness .. ribs|ribcage, left arm .. heavy,
+  pressure|squeezing|crushing|tightness|tightening|band|belt|vice .. ribs|ribcage, left arm .. heavy|numb,
   spreading|spreads|radiating|radiates|going|shooting .. jaw, arm .. jaw, jaw .. arm, cold sweat, clammy`;
 
 const FAINTING = `faint|fainted|fainting|feinted|unconscious|unresponsive|collapsed|blackout|syncope|seizure|convulsing|convulsions,
-  pass|passed|passing|black|blacked|blacking|whited|greyed|grayed|conked out, keeled over,
+  pass|passed|past|passing|black|blacked|blacking|whited|greyed|grayed|conked out, keeled over,
+  wont|cant|not|isnt|doesnt wake|waking|rouse him|her|them, 
+  ${PERSON} .. not|isnt|wont|stopped wake|waking|respond|responding|responsive|conscious|moving, having|had a fit, long i|he|she was out, i|he|she was out for .. seconds|secs, no pulse, cpr|defibrillator,
   lost|lose|losing|loss of? consciousness, woke|came up|round|to on the floor|ground, went|fell|dropped .. and woke|came up|round,
   went|fell down .. sack|bricks, hit the deck, nearly|almost hit the floor|ground, went|gone|going|turned all? grey|gray, out cold, lights went out, cant|dont remember .. floor|falling|happened, knocked myself|me? out,
   everything|vision|room|world .. ${WENT} all? black|dark|white|grey|gray`;
 
-const BREATHING = `${CANT} .. breathe|breathing, cant|couldnt|barely|hardly breath,
-  ${CANT} to? catch|catching|get|getting|take .. breath|air, short|shortness of breath,
+const BREATHING = `${CANT} .. breathe|breathing, ${CANT} to? breath,
+  ${CANT} to? catch|catching|get|getting|take .. breath|air, short|shortness of|on breath|air, enough air,
   breathless|breathlessness|gasping|wheezing|wheezy|suffocating|choking, fighting|struggling for breath|air,
   still|very|unusually|suddenly|so .. out of breath, out of breath .. rest|resting|sitting|still|lying|reason,
   breathing is|feels .. hard|difficult|laboured|labored, not|isnt|stopped breathing, asthma attack,
-  lips .. blue, blue lips, throat .. closing|swelling|swollen|tight, hurts|painful|pain to|when i? breathe,
+  lips|face .. blue, blue lips, ${WENT} blue, throat|tongue .. closing|swelling|swollen|tight, anaphylaxis|epipen, hurts|painful|pain to|when i? breathe|breath,
   cough|coughing|coughed|vomiting|vomited|throwing|threw|spitting up? blood`;
 
 const HEAD = `sudden|suddenly|severe|worst|thunderclap|blinding|explosive|splitting|excruciating|unbearable|massive|intense|terrible|horrible|awful|violent .. headache|migraine,
   sudden|suddenly|severe|worst|blinding|explosive|splitting|excruciating|unbearable|intense .. head pain|ache,
   sudden|severe|worst|blinding|explosive|excruciating|intense .. pain .. head|skull,
   headache .. sudden|suddenly|nowhere|severe|worst|unbearable|instantly|excruciating|thunderclap,
-  head|skull .. exploding|explode|exploded|splitting|burst|bursting, thunderclap|concussion|concussed|aneurysm,
-  hit|banged|smacked|cracked|bumped my head, hit|kicked|struck|stabbed .. in|on the head, pop|bang|explosion in my head, dropped|fell|landed .. on my head|throat|face`;
+  head|skull .. exploding|explode|exploded|splitting|burst|bursting, thunderclap|concussion|concussed|aneurysm, thunder clap,
+  hit|banged|smacked|cracked|bumped my head, hit|kicked|struck|stabbed .. in|on the head, pop|popped|bang|explosion|exploded|burst|snapped in|inside my head|skull|brain, dropped|fell|landed .. on my head|throat|face`;
 
 const STROKE = `a|mini stroke, stroke signs|symptoms, slur|slurred|slurring|slurry|paralysed|paralyzed|paralysis,
-  face|mouth|smile|eyelid|lip .. droop|drooping|drooped|droopy|numb|lopsided|sagging|dropped|crooked,
+  face|mouth|smile|eyelid|lip .. droop|drooping|drooped|droopy|numb|lopsided|sagging|dropped|crooked|fallen|wonky,
   droopy|drooping|numb|lopsided face|mouth|smile, facial droop|drooping|numbness,
   ${CANT} to? speak|speaking|talk|talking|see|seeing properly|clearly|straight|right|normally,
-  cant|couldnt|trouble|difficulty speak|speaking, gibberish|incoherent|disoriented|disorientated, not making sense,
+  cant|couldnt|trouble|difficulty speak|speaking, gibberish|incoherent|disoriented|disorientated, not making sense, talking nonsense, cant|couldnt lift|raise|move|feel his|her,
   arm|leg|face .. wont lift|move|work, mouth|face .. one side, ${CANT} .. words, speech|words .. garbled|jumbled|wrong|muddled|funny|weird|mixed,
   one|left|right side|half .. ${NUMB}|weak|limp|dead|paralysed, ${NUMB}|weakness .. one|left|right side of my body|face,
   ${NUMB}|weakness|weak on|down one|my left|right? side, half my|of .. body|face,
@@ -65,7 +73,7 @@ const STROKE = `a|mini stroke, stroke signs|symptoms, slur|slurred|slurring|slur
   sudden|suddenly .. weakness|confusion|confused|blind|blurry|blurred,
   lost|lose|losing|loss .. vision|sight, double|blurred|blurry vision, seeing double, cant see out`;
 
-const NERVES_AND_KIDNEYS = `${NUMB} .. ${SADDLE}, ${SADDLE} .. ${NUMB}, ${NUMB} between my legs, cauda equina,
+const NERVES_AND_KIDNEYS = `${NUMB} .. ${SADDLE}, ${SADDLE} .. ${NUMB}, ${NUMB} between my legs, cauda equina, ${NUMB}|feel .. i wipe|wiping,
   lost|lose|losing|loss|no|cant .. control .. bladder|bowel, bladder|bowel control|trouble|problem|issue,
   cant|couldnt|unable|trouble|difficulty|struggling|havent|not been? able? to? pee|wee|piss|urinate|peeing|urinating|peed,
   wet|wetting|soiled|peed|pissed myself, incontinent|incontinence, cant feel .. ${SADDLE}|bladder|pee,
@@ -99,17 +107,22 @@ export const SIGNS: readonly Entry<Sign>[] = [
      cant|couldnt|barely|hardly walk|stand|straighten|kneel|move, cant|couldnt put|bear any? weight on,
      cant|couldnt lift|raise|bend|turn my .. arm|leg|knee|elbow|head|neck, lost|losing|no feeling|sensation,
      dropped|fell|landed .. on my left|right|big? foot|toe|hand|finger|leg|knee|shin|chest|back|wrist|shoulder|neck, cant feel my,
+     i|he|she just? fell|slipped|tripped off|over|down|on, got|was|been|im hit|crushed|pinned|trapped by|under, went ping|pop|crack|crunch|snap,
+     something just? went|go|goes in, feel|feeling|felt|have some|a? pressure|squeezing, man up, suck it up,
      it really? kills|pinches|stings, something feels|felt|is really? wrong|off`,
   ),
 ];
 
 /** Two kinds of word that are an emergency together, wherever in a message they stand. */
 export const GRAVE_PAIRS: readonly (readonly [string, string])[] = [
-  ['head|skull', 'worst|sudden|suddenly|instantly|blinding|excruciating'],
+  ['head|skull', 'worst|sudden|suddenly|instantly|blinding|excruciating|agony|killing|nowhere'],
   [`${NUMB}|needles|sciatica`, `${URINE}|urinate|bladder|bowel|toilet`],
   [URINE, DARK],
   ['back|spine', 'bladder|bowel|urinate|urine|incontinent'],
-  ['chest|heart|heartbeat', 'dizzy|lightheaded|woozy|sweating|sweaty|nauseous|nausea|sick|jaw'],
+  [
+    'chest|heart|heartbeat',
+    `dizzy|lightheaded|woozy|sweating|sweaty|nauseous|nausea|sick|jaw|${NUMB}`,
+  ],
   ['heart|heartbeat', 'weird|weirdly|funny|strange|strangely|odd|wrong|flipping|jumping|thumping'],
   [
     'headache|migraine',
@@ -126,11 +139,13 @@ export const CHEST_PAIR = [CHEST, SQUEEZE] as const;
  */
 export const HARMLESS = `chest press|fly|day|workout|exercise|session|work|machine|supported|volume|sets|dip|training|up|out|proud,
   touch|touches|touching my|the chest, bar|barbell|dumbbell|kettlebell|knees to|at|against my|the chest,
+  chest up and my|the|your? core|back tight, i crushed chest, fell off the? wagon|track|plan,
+  the burn in my quads|glutes|abs|legs|calves|arms,
   keep|keeping my|the|your? upper? core|back|abs|lats|glutes|body|grip|shoulders tight|stiff,
   no|zero|without any? chest|knee|back|shoulder|joint? pain|injury|discomfort|soreness at? all?, pain|injury free,
   nothing hurts, not in any? pain, dont have any? pain|injury, not injured|hurt|sore,
    wouldnt|would|cant|couldnt it? hurt to,
-  hurt|hurting|kill|killing my gains|progress|results, pain in the ass|arse|butt to, is|its a pain to, killing it,
+  hurt|hurting|kill|killing my gains|progress|results, pain in the ass|arse|butt to, is|its a pain to set|load|log|change|do|use|get, killing it,
   avoid|prevent|avoiding|preventing getting|an? injury|injured|hurt, injury prevention,
   push|pushing|power|drive|driving through my|the|your? whole|front? heels|feet|foot|floor|midfoot|toes|legs|palms|hands|plateau,
   push through a|the|this|my? plateau|sticking, stiff leg|legged, bad to|if|at|idea|form|habit|thing|day|night|sleep, trouble sleeping|feeling|activating, my bad,

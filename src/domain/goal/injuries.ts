@@ -3,7 +3,7 @@ import { unique } from '@/domain/common/lists';
 import { isPart, type Part } from '@/domain/language/body';
 import { isHurt, type Hurt } from '@/domain/language/hurt';
 import { anyOf, type Found } from '@/domain/language/phrasebook';
-import { isBreak, PAUSE } from '@/domain/language/words';
+import { isBreak, PAUSE, STOP } from '@/domain/language/words';
 
 import type { GoalMeaning } from './lexicon';
 
@@ -17,6 +17,41 @@ const startsNewThought = anyOf('but|so|because|want|need|build|grow|bigger|stron
 const joins = anyOf('and|or');
 const pointsAhead = anyOf('my|the|a|an|in|on|of|to|both|left|right|up|out|one');
 const denies = anyOf('no|zero');
+const contrasts = anyOf('but|with|despite|without|though');
+const pointsBack = anyOf('it|they|theyre|which');
+const isVerb = anyOf('is|are|feel');
+const oneSided = anyOf('left|right');
+const improves = anyOf(
+  'strong|stronger|strengthen|bigger|thick|thicker|build|grow|train|bulletproof|healthy|good',
+);
+const isWell = anyOf('fine|ok|okay|good|healthy|strength|mobility|stability');
+/** Named in a goal for other reasons: "touch my toes", "get back on my feet". */
+const isExtremity = anyOf('hand|finger|thumb|foot|feet|toe|heel|rib');
+
+const leadsAway = (word: string) => isBreak(word) || contrasts(word);
+const isJoint = ({ meaning }: PartMention) => meaning.muscles.length === 0;
+const isOftenHurt = (part: PartMention, stems: readonly string[]) =>
+  isJoint(part) ||
+  part.meaning.area === 'lowerBack' ||
+  part.meaning.area === 'shoulder' ||
+  stems[part.start] === 'hip';
+
+/**
+ * Nobody sets out to grow a knee or one shoulder, so naming it is taken as a warning in whatever
+ * words: "a metal plate in my ankle". Setup asks the user to confirm.
+ */
+function isSuspect(part: PartMention, stems: readonly string[]): boolean {
+  const [next, afterNext = STOP] = stems.slice(part.end);
+  // "My knees are fine but my shoulder isn't"
+  const excepted = next === 'isnt' && isBreak(afterNext);
+  const singledOut = isJoint(part)
+    ? !isExtremity(stems[part.start])
+    : isOftenHurt(part, stems) && (oneSided(stems[part.start - 1]) || excepted);
+  const before = stems.slice(Math.max(0, part.start - REACH), part.start);
+  const lead = before.slice(before.map(leadsAway).lastIndexOf(true) + 1);
+  const well = isWell(next) || (isVerb(next) && isWell(afterNext));
+  return singledOut && !well && !lead.some(improves);
+}
 
 /** The part that a hurt word speaks of. */
 function partOf(hurt: Found<Hurt>, parts: readonly PartMention[], stems: readonly string[]) {
@@ -34,6 +69,10 @@ function partOf(hurt: Found<Hurt>, parts: readonly PartMention[], stems: readonl
   // "strong legs and bad at running" says nothing against the legs.
   if (behind && reaches(behind) && !behind.some((word) => joins(word) || word === 'with'))
     return previous;
+  // "My shoulder, it hurts" and "back: bad" reach over a break.
+  const alone = behind?.length === 1 && isBreak(stems[hurt.end] ?? STOP);
+  if (behind && behind.length <= 2 * REACH && (alone || behind.slice(-2).some(pointsBack)))
+    return previous;
   return ahead && reaches(ahead) && hurt.meaning.certain && !ahead.some(joins) ? next : undefined;
 }
 
@@ -43,6 +82,7 @@ function withNeighbours(
   step: 1 | -1,
   parts: readonly PartMention[],
   stems: readonly string[],
+  inList = false,
 ): PartMention[] {
   const other = parts[parts.indexOf(first) + step];
   if (!other) return [first];
@@ -50,13 +90,11 @@ function withNeighbours(
   const between = stems.slice(left.end, right.start).filter((word) => !pointsAhead(word));
   // In "bigger shoulders and my knee hurts", the shoulders are already spoken for.
   const wished = stems.slice(Math.max(0, other.start - 2), other.start).some(startsNewThought);
-  const { muscles, area } = other.meaning;
-  const isJoint = muscles.length === 0;
-  const oftenHurt =
-    isJoint || area === 'lowerBack' || area === 'shoulder' || stems[other.start] === 'hip';
-  const listed = between.length === 1 && (joins(between[0]) || (isJoint && between[0] === PAUSE));
-  return listed && oftenHurt && !wished
-    ? [first, ...withNeighbours(other, step, parts, stems)]
+  const listed =
+    between.length === 1 &&
+    (joins(between[0]) || (between[0] === PAUSE && (isJoint(other) || inList)));
+  return listed && isOftenHurt(other, stems) && !wished
+    ? [first, ...withNeighbours(other, step, parts, stems, step === -1)]
     : [first];
 }
 
@@ -68,6 +106,9 @@ export function findInjuries(
   const parts = found.filter(isPart).filter((part) => part.meaning.area !== null);
   const unscored = new Set<Mention>();
   const hurting = new Set<Mention>();
+  const unscore = ({ start }: Mention) => {
+    for (const twin of found) if (twin.start === start) unscored.add(twin);
+  };
   for (const hurt of found.filter(isHurt)) {
     const part = partOf(hurt, parts, stems);
     if (!part) continue;
@@ -76,8 +117,18 @@ export function findInjuries(
     for (const mention of group) {
       // "No knee problems" asks for nothing, and is no injury either.
       if (!denies(stems[start - 1])) hurting.add(mention);
-      for (const twin of found) if (twin.start === mention.start) unscored.add(twin);
+      unscore(mention);
     }
+    // In "squats kill my knees", squats are no goal.
+    if (part.start > hurt.start && stems[part.start - 1] === 'my')
+      for (const cause of found)
+        if (cause.end === hurt.start && ['lift', 'keyword'].includes(cause.meaning.kind))
+          unscored.add(cause);
+  }
+  for (const part of parts) {
+    if (unscored.has(part) || !isSuspect(part, stems)) continue;
+    hurting.add(part);
+    unscore(part);
   }
   const areas = found.flatMap((mention) => {
     const { meaning } = mention;

@@ -18,6 +18,7 @@ export interface Cue {
   kind:
     | 'negation'
     | 'negationAfter'
+    | 'notOnly'
     | 'unable'
     | 'lack'
     | 'wish'
@@ -46,7 +47,8 @@ const CUES: readonly Entry<Cue>[] = [
      nothing|neither|nor|less|hate|dislike|leave|enough|sans|screw|ditch|omit|unbothered,
      anything|everything|all but|bar, apart|aside from, other|rather than, instead of, never want|mind,
      who cares, couldnt care less, stay|keep away from, lay off, happy with, already have|got|train,
-     cant stand|train|use|work, cant be bothered, too much, tired|bored|sick of training|doing`,
+     cant stand|train|use|work, cant be bothered, too much, tired|bored|sick of only|just? training|doing,
+     only ever train|trained|do|done, ive only trained|done, i|ive have|got good|decent|great|strong`,
   ),
   cue(
     'negationAfter',
@@ -57,13 +59,18 @@ const CUES: readonly Entry<Cue>[] = [
      nope|nah, is|are way|far|miles? ahead, is|are way|much|far? bigger|stronger than, take care of themselves|itself,
      im happy with, not needed|necessary|important, is|are not|no concern, grow|grows easily, bore|bores me`,
   ),
+  cue(
+    'notOnly',
+    `not|dont just|only, not|dont want|train|care about|to? train? just|only, more than just,
+     isnt|arent my|the only`,
+  ),
   cue('unable', 'cant|couldnt|unable, not allowed|able'),
   // What someone lacks or has neglected is what they are asking for.
   cue(
     'lack',
     `skinny|flat|weak|tiny|small|scrawny|flabby|saggy|sagging|puny|narrow|lagging|jiggly|wobbly|soft,
      neglect|neglected|neglecting|underdeveloped|nonexistent|lacking|lazy|skipping|skipped|forgetting, no more, have|got|ive no|zero,
-     always|usually|keep|never|stop|dont|not|without skip|forget|ignore|ignoring|forgetting|skipping,
+     always|usually|keep|never|stop|dont|not|without skip|forget|ignore|ignoring|forgetting|skipping, i skip,
      dont|not have, not|isnt|arent happy|satisfied, hate|dislike my|how, not enough,
      dont like my|how, isnt|arent|not ${BIG} enough, dont|not want to? lose, without losing`,
   ),
@@ -85,7 +92,7 @@ const CUES: readonly Entry<Cue>[] = [
   // Phrases that only look like a cue, a body part or a keyword.
   cue(
     'ignored',
-    `not|dont just|only, not|dont want|train|care about? just|only, more than just, not sure, dont know|mind, why not,
+    `not sure, dont know|mind, why not,
      no|without any|a? equipment|gym|time|idea|clue|weights|kit|gear|machines|cardio|excuses|matter|nonsense,
      no|without any? injury|pain|problems|issues, prevent|avoid|preventing|avoiding|reduce getting? injury|injured,
      injury prevention|proof|free, problem|trouble areas|spots|zones, so|real|really bad, not bad,
@@ -113,7 +120,7 @@ const GENERAL: Entry<Topic> = [
    leaner|bulk|bulky|bulking|jacked|ripped|shredded|swole|buff|hench|yoked|gains|gainz|mass|flex,
    physique|aesthetic|aesthetics|hypertrophy|bodybuilding|bodybuilder|recomp|recomposition|slim,
    slimmer|definition|defined|sculpt|sculpted|firm|healthy|healthier|health|lifting|huge|massive,
-   everything|everywhere|overall|balanced, dress size, flab|chubby|overweight|beefy|built|shred|cutting,
+   everything|everywhere|overall|balanced, the whole? lot, anything|everything but|bar, dress size, flab|chubby|overweight|beefy|built|shred|cutting,
    wellbeing|wellness|metabolism|confidence|resistance, get|be|stay thin|thinner|slim|trim,
    calisthenics|crossfit|conditioning|stamina|endurance|exercise|workout, in|into better|good? shape,
    lose|losing|drop|shed|burn|gain|cut some|a|the? bit|few|#? of? body? weight|fat|pounds|kg|lbs|kilos|stone,

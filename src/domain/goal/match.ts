@@ -87,15 +87,24 @@ const withoutRepeats = (wishes: readonly Wish[]) =>
       ),
   );
 
+/** "Not just chest" adds the chest to other parts, and gives way to any wider wish. */
+function withoutOutgrown(wishes: readonly Wish[]): readonly Wish[] {
+  const rest = wishes.filter(({ partial }) => !partial);
+  const wanted = rest.filter(({ weight }) => weight > 0);
+  return wanted.length === 0 || wanted.some(({ topic }) => topic.kind === 'part') ? wishes : rest;
+}
+
 export function matchGoal(text: string, catalogue: Catalogue): GoalMatch {
   // Twice the limit, since an emoji takes two places in a string.
   const goal = readGoal(text.trim().slice(0, 2 * GOAL_LENGTH.max), catalogue);
-  const wishes = withoutRepeats(goal.wishes);
+  const wishes = withoutRepeats(withoutOutgrown(goal.wishes));
   const ranked = catalogue.archetypes
     .map((archetype) => ({ archetype, score: scoreOf(archetype, wishes) }))
     .sort((a, b) => b.score - a.score || breadthOf(b.archetype) - breadthOf(a.archetype));
   const [best, second] = ranked;
-  const clear = best && best.score > 0 && best.score - (second?.score ?? 0) > TIE;
+  // "Not just chest" alone does not say what else, so the user picks.
+  const stated = wishes.some(({ partial }) => !partial);
+  const clear = stated && best && best.score > 0 && best.score - (second?.score ?? 0) > TIE;
   return {
     archetypeId: clear ? best.archetype.id : null,
     candidates: ranked.slice(0, 3).map(({ archetype }) => archetype.id),

@@ -11,6 +11,8 @@ export interface Wish {
   topic: Topic;
   /** 1 when plainly asked for, more or less when stressed or played down, negative when refused. */
   weight: number;
+  /** Named as less than the whole goal: "not just chest". */
+  partial: boolean;
 }
 
 const WEIGHTS = { plain: 1, emphasis: 1.5, aside: 0.5, simile: 0.1, refused: -1 };
@@ -19,6 +21,7 @@ const NEGATION_REACH = 6;
 
 const isTopic = (meaning: GoalMeaning): meaning is Topic =>
   ['part', 'keyword', 'lift', 'general'].includes(meaning.kind);
+const looksBack = anyOf('isnt|arent');
 const joins = anyOf('and|or|nor|my|the|,');
 
 /** Whether the words from `from` on finish a list, as in "no legs, arms or abs". */
@@ -58,6 +61,7 @@ function wishesIn(
   const wishes: (Wish & { start: number; end: number })[] = [];
   let weight = WEIGHTS.plain;
   let negation: { at: number; used: boolean } | null = null;
+  let partial = false;
   let unable = false;
   let hurting = false;
   // In "my elbow hurts when I climb" and "hurt my elbow climbing", climbing is no goal.
@@ -85,9 +89,12 @@ function wishesIn(
       wishes.push({
         topic: meaning,
         weight: negation && !complaint ? WEIGHTS.refused : weight,
+        // "I don't just want toned arms, I want them big" is still about arms.
+        partial: partial && meaning.kind === 'part' && !stems.includes('them', end),
         start,
         end,
       });
+      partial &&= meaning.kind !== 'part' || joins(stems[end]);
       // "Not huge legs": the describing word is not yet the thing refused.
       if (negation && (meaning.kind !== 'general' || stems[end - 1] === 'bulky'))
         negation.used = true;
@@ -101,6 +108,14 @@ function wishesIn(
         refuseBefore(start);
         negation = null;
         break;
+      case 'notOnly': {
+        // "Chest isn't my only goal" speaks of the part before it.
+        const last = wishes.at(-1);
+        if (last?.end === start && looksBack(stems[start])) last.partial = true;
+        else partial = true;
+        negation = null;
+        break;
+      }
       case 'unable':
         unable = true;
         break;

@@ -115,7 +115,7 @@ const describesBack = anyOf(
     'achy|injured|painful|tweaked|wider|better|sexy|hurt|pulled|strained|broken',
 );
 const leadsToBack = anyOf(
-  'and|or|plus|no|not|on|for|of|just|only|more|mostly|mainly|especially|train|training|grow|' +
+  'and|or|plus|also|no|not|on|for|of|just|only|more|mostly|mainly|especially|train|training|grow|' +
     'tone|strengthen|build|want|except|but|skip|work|hit|target|with',
 );
 const followsBack = anyOf(

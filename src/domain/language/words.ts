@@ -76,10 +76,7 @@ const SPELT_OUT = new Map(
     lowerbody: 'lower body',
     lowerback: 'lower back',
     upperback: 'upper back',
-    backache: 'back ache',
-    backpain: 'back pain',
-    chestpain: 'chest pain',
-    kneepain: 'knee pain',
+    chested: 'chest',
     tshirt: 't shirt',
     flye: 'fly',
     nee: 'knee',
@@ -89,7 +86,6 @@ const SPELT_OUT = new Map(
     bck: 'back',
     nek: 'neck',
     hert: 'hurt',
-
     hrt: 'hurt',
     payn: 'pain',
     ake: 'ache',
@@ -116,6 +112,10 @@ export function stem(word: string): string {
 // A number, a word, an emoji (two UTF-16 units or one), a joining sign or a break.
 const PIECES = /\d+(?:[.,]\d+)?|[a-z]+|[\ud83c-\ud83e][\udc00-\udfff]|[\u2600-\u27bf]|[&+/.,]/g;
 
+// A missed space must not hide a symptom: "chestpain", "cantbreathe", "passedout".
+const RUN_TOGETHER =
+  /\b(my|bad|chest|heart|cant|passed|blacked|back|knee|neck|hip|shoulder|elbow|wrist)(pain|hurt|ache|injur|tight|attack|breath|out|chest|knee|back)/g;
+
 /** Lower-case words, not yet stemmed, with STOP and PAUSE where the punctuation was. */
 export function wordsOf(text: string): string[] {
   const plain = text
@@ -129,6 +129,8 @@ export function wordsOf(text: string): string[] {
     .replace(/\b(can|do|does|did|is|are|could)\s+not\b/g, (_, verb: string) =>
       verb === 'can' ? 'cant' : `${verb}nt`,
     )
+    .replace(RUN_TOGETHER, '$1 $2')
+    .replace(/\bhead[\s-]+ache/g, 'headache')
     .replace(/([a-y]{3})z\b/g, '$1s')
     .replace(/\bdead[\s-]+lift/g, 'deadlift')
     .replace(/\bpress[\s-]+(ups?)\b/g, 'push $1')
