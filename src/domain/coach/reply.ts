@@ -1,3 +1,4 @@
+import { isBreak } from '@/domain/language/words';
 import { EMERGENCY_ADVICE, EMERGENCY_SIGNS, PAIN_ADVICE } from '@/domain/safety/advice';
 import type { Context, Training } from '@/domain/training/types';
 
@@ -24,10 +25,11 @@ const UNWELL = paragraphs(
   EMERGENCY_SIGNS,
 );
 // What the coach fails to understand may be a symptom.
-const UNKNOWN = paragraphs(
-  `I can’t answer that. ${WHAT_I_KNOW}`,
-  'If something hurts, stop, rest and see a professional. If you are suddenly or seriously unwell, seek emergency care.',
-);
+const REMINDER =
+  'If something hurts, stop, rest and see a professional. If you are suddenly or seriously unwell, seek emergency care.';
+const UNKNOWN = paragraphs(`I can’t answer that. ${WHAT_I_KNOW}`, REMINDER);
+/** A message of more words than this says more than the coach has understood. */
+const PLAIN_QUESTION = 10;
 
 function painText({ parts }: Question): string {
   const planAround = 'To plan around it, add it to Injuries in Settings.';
@@ -75,7 +77,9 @@ export function coachReply(text: string, training: Training, context: Context): 
   const problem = messageProblem(text);
   if (problem) return { kind: 'unknown', text: problem };
   const answer = answerTo(question);
-  return answer === null ? { kind: 'unknown', text: UNKNOWN } : { kind: 'answer', text: answer };
+  if (answer === null) return { kind: 'unknown', text: UNKNOWN };
+  const isPlain = question.stems.filter((word) => !isBreak(word)).length <= PLAIN_QUESTION;
+  return { kind: 'answer', text: isPlain ? answer : paragraphs(answer, REMINDER) };
 }
 
 /** The safety advice that a stored reply holds, so that the chat can mark it out. */

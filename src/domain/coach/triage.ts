@@ -13,6 +13,7 @@ import {
   SEVERE_WORDS,
   SIGNS,
   SORENESS_WORDS,
+  VITALS,
 } from './warning-signs';
 
 /** Gravest first. `vague` is talk of one's own body that may be pain in words that we lack. */
@@ -30,7 +31,8 @@ export const triageBooks = lazy(() => ({
   // One book for each level, so that a long mild phrase can never hide a short grave one.
   signs: SIGNS.map((entry) => phrasebook([entry])),
   body: phrasebook<Part | Hurt | Condition>([...BODY_PARTS, ...HURTS]),
-  loose: phrasebook([[[...GRAVE_PAIRS.flat(), SORENESS_WORDS, 'burn'].join(), true]]),
+  vitals: phrasebook([[VITALS, true]]),
+  loose: phrasebook([[[...GRAVE_PAIRS.flat(), VITALS, SORENESS_WORDS, 'burn'].join(), true]]),
 }));
 
 const pairTest = (pair: readonly string[]) => {
@@ -87,7 +89,7 @@ function spansOf(stems: readonly string[], divides: (word: string, at: number) =
  * twice the size, how do I squat" does not explain the remark before it.
  */
 function remarksOnBody(
-  mentions: readonly Found<Part>[],
+  mentions: readonly Found<unknown>[],
   stems: readonly string[],
   asked: readonly string[],
 ): boolean {
@@ -126,6 +128,7 @@ function levelOf(stems: readonly string[], asked: readonly string[]): Level {
   if (speaksOfChestPain(stems) && parts.every(({ area }) => area === 'chest')) return 'emergency';
   const [sign] = books.signs.flatMap((book) => book.scan(stems));
   if (sign) return sign.meaning.kind;
+  if (remarksOnBody(books.vitals.scan(stems), stems, asked)) return 'unwell';
   if (found.some(({ meaning }) => meaning.kind === 'condition')) return 'pain';
   if (hurts.some(({ meaning }) => meaning.certain)) return 'pain';
   if (parts.length > 0 && hurts.some(({ start }) => !isSoreness(stems[start]))) return 'pain';

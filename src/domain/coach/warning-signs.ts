@@ -8,7 +8,7 @@ export interface Sign {
 
 const sign = (kind: Sign['kind'], ...groups: string[]): Entry<Sign> => [groups.join(), { kind }];
 
-const CHEST = 'chest|heart|sternum|breastbone';
+const CHEST = 'chest|heart|sternum|breastbone|breast';
 const SQUEEZE =
   'pain|painful|hurt|hurting|ache|aching|tight|tightness|tightening|tightens|tightened|pressure|' +
   'squeezing|squeezed|crushing|crushed|heaviness|discomfort|constricted|stabbing|clenching|vice|burning|burns|' +
@@ -20,15 +20,16 @@ const URINE = 'urine|pee|piss|wee|peeing|pissing|weeing|peed|urinating';
 const DARK =
   'dark|darker|brown|brownish|black|cola|coke|tea|coffee|red|blood|bloody|rusty|pepsi|guinness|gravy';
 const PERSON =
-  'he|she|hes|shes|dad|mum|mom|wife|husband|partner|friend|mate|son|daughter|someone|guy';
+  'he|she|hes|shes|dad|mum|mom|wife|husband|partner|friend|mate|son|daughter|someone|guy|gf|bf|girlfriend|boyfriend|brother|sister|grandad|gran';
 const NUMB = 'numb|numbness|tingling|tingly';
-const SADDLE = 'groin|crotch|saddle|genitals|privates|perineum';
+const SADDLE =
+  'groin|crotch|saddle|genitals|privates|perineum|bits|balls|testicles|penis|vagina|anus';
 
 const HEART = `${CHEST} .. ${SQUEEZE}, ${SQUEEZE}|heavy feeling|sensation? spreads|spreading|goes|going|moves? in|into|across|around|inside|behind|under|through|over|near my|the? left|right|upper? ${CHEST},
   ${SQUEEZE} in|on the? left|right|middle|centre|center side? of my|the ${CHEST}, ${SQUEEZE} on|of my|the ${CHEST},
-  tight|painful|aching|crushing ${CHEST}, ${SQUEEZE} in|down .. and my? ${CHEST},
+  ${CHEST} . it? ${SQUEEZE}, tight|painful|aching|crushing ${CHEST}, ${SQUEEZE} in|down .. and my? ${CHEST},
   ${CHEST} feels|felt|is|was|went|got|gets really|very|so|all? heavy|funny|weird|strange,
-  elephant|sitting|sat|standing|stood|band|belt .. my|his|her ${CHEST}, ${CHEST} .. like .. stood|sat|sitting|standing|elephant|explode|burst,
+  elephant|sitting|sat|standing|stood|kneeling|band|belt .. my|his|her ${CHEST}, ${CHEST} .. like .. stood|sat|sitting|standing|elephant|explode|burst,
   holding|grabbing|grabbed|gripping his|her|their ${CHEST}, crushing|squeezing pressure|pain|feeling|sensation,
   ${CHEST} and my? left|right|upper? arm|shoulder|back|neck .. ${SQUEEZE}, like|think im|hes|shes dying, a weight|brick|rock on my ${CHEST},
   heart|heartbeat|pulse .. all over the place, heart|heartbeat .. out of rhythm|my, heart attack, cardiac arrest, angina|palpitations|arrhythmia,
@@ -42,12 +43,13 @@ const FAINTING = `faint|fainted|fainting|feinted|unconscious|unresponsive|collap
   pass|passed|past|passing|black|blacked|blacking|whited|greyed|grayed|conked out, keeled over,
   wont|cant|not|isnt|doesnt wake|waking|rouse him|her|them, 
   ${PERSON} .. not|isnt|wont|stopped wake|waking|respond|responding|responsive|conscious|moving, having|had a fit, long i|he|she was out, i|he|she was out for .. seconds|secs, no pulse, cpr|defibrillator,
-  lost|lose|losing|loss of? consciousness, woke|came up|round|to on the floor|ground, went|fell|dropped .. and woke|came up|round,
+  lost|lose|losing|loss of? consciousness, woke|came up|round|to on|lying .. floor|ground, found myself .. floor|ground, eyes rolled|rolling back,
+  ${PERSON} .. dropped|fell|slumped|down|lying .. floor|ground, went|fell|dropped .. and|then woke|came up|round,
   went|fell down .. sack|bricks, hit the deck, nearly|almost hit the floor|ground, went|gone|going|turned all? grey|gray, out cold, lights went out, cant|dont remember .. floor|falling|happened, knocked myself|me? out,
   everything|vision|room|world .. ${WENT} all? black|dark|white|grey|gray`;
 
 const BREATHING = `${CANT} .. breathe|breathing, ${CANT} to? breath,
-  ${CANT} to? catch|catching|get|getting|take .. breath|air, short|shortness of|on breath|air, enough air,
+  ${CANT} to? catch|catching|get|getting|take .. breath|air, short|shortness of|on breath|air, enough air|oxygen, stop|still panting, through a straw,
   breathless|breathlessness|gasping|wheezing|wheezy|suffocating|choking, fighting|struggling for breath|air,
   still|very|unusually|suddenly|so .. out of breath, out of breath .. rest|resting|sitting|still|lying|reason,
   breathing is|feels .. hard|difficult|laboured|labored, not|isnt|stopped breathing, asthma attack,
@@ -62,12 +64,12 @@ const HEAD = `sudden|suddenly|severe|worst|thunderclap|blinding|explosive|splitt
   hit|banged|smacked|cracked|bumped my head, hit|kicked|struck|stabbed .. in|on the head, pop|popped|bang|explosion|exploded|burst|snapped in|inside my head|skull|brain, dropped|fell|landed .. on my head|throat|face`;
 
 const STROKE = `a|mini stroke, stroke signs|symptoms, slur|slurred|slurring|slurry|paralysed|paralyzed|paralysis,
-  face|mouth|smile|eyelid|lip .. droop|drooping|drooped|droopy|numb|lopsided|sagging|dropped|crooked|fallen|wonky,
+  face|mouth|smile|eyelid|lip .. droop|drooping|drooped|droopy|numb|lopsided|sagging|dropped|crooked|fallen|wonky|uneven|frozen,
   droopy|drooping|numb|lopsided face|mouth|smile, facial droop|drooping|numbness,
   ${CANT} to? speak|speaking|talk|talking|see|seeing properly|clearly|straight|right|normally,
-  cant|couldnt|trouble|difficulty speak|speaking, gibberish|incoherent|disoriented|disorientated, not making sense, talking nonsense, cant|couldnt lift|raise|move|feel his|her,
-  arm|leg|face .. wont lift|move|work, mouth|face .. one side, ${CANT} .. words, speech|words .. garbled|jumbled|wrong|muddled|funny|weird|mixed,
-  one|left|right side|half .. ${NUMB}|weak|limp|dead|paralysed, ${NUMB}|weakness .. one|left|right side of my body|face,
+  cant|couldnt|trouble|difficulty speak|speaking, gibberish|incoherent|disoriented|disorientated, not making sense, talking|speaking nonsense|funny|strangely|weird|weirdly, arm|leg .. stopped working|moving, cant|couldnt lift|raise|move|feel his|her,
+  arm|leg|face .. wont lift|move|work, mouth|face .. one side, ${CANT} .. words, speech|words .. garbled|jumbled|wrong|muddled|funny|weird|mixed|off|strange|gone,
+  one|left|right side|half .. ${NUMB}|weak|limp|dead|paralysed, side of my|his|her body|face .. heavy|weird|funny|strange|weak|${NUMB}, lop sided, ${NUMB}|weakness .. one|left|right side of my body|face,
   ${NUMB}|weakness|weak on|down one|my left|right? side, half my|of .. body|face,
   cant|couldnt feel|move my left|right? arm|leg|face|side|feet, arm|leg .. suddenly .. weak|dead|limp,
   sudden|suddenly .. weakness|confusion|confused|blind|blurry|blurred,
@@ -101,7 +103,7 @@ export const SIGNS: readonly Entry<Sign>[] = [
      push|pushing|power|powering through, tough|toughing|walk it out|off, grin and bear, no pain no gain,
      painkiller|ibuprofen|paracetamol|advil|tylenol|naproxen|nurofen|voltaren|aspirin|codeine|cortisone,
      physio|physiotherapist|chiropractor|osteopath|crutches|sling|splint|blister, ice|icing it|my, pain killer,
-     shoots|shooting|shot|radiates|radiating|zaps|zings down|up|through|into|along, electric shock|jolt|feeling,
+     shoots|shooting|shot|radiates|radiating|zaps|zings down|up|through|into|along, electric|shooting shock|jolt|feeling|sensation,
      heard|felt|hear|feel a|an|something|it loud|sharp|small|little|weird? pop|snap|crack|rip|tear|crunch|click|ping|give|go|pull|zing|jolt|stab,
      something .. popped|snapped|ripped|tore|cracked|gave|clicked|pinged|twanged, pulled|tore|strained a|my? muscle|something,
      cant|couldnt|barely|hardly walk|stand|straighten|kneel|move, cant|couldnt put|bear any? weight on,
@@ -115,18 +117,25 @@ export const SIGNS: readonly Entry<Sign>[] = [
 
 /** Two kinds of word that are an emergency together, wherever in a message they stand. */
 export const GRAVE_PAIRS: readonly (readonly [string, string])[] = [
-  ['head|skull', 'worst|sudden|suddenly|instantly|blinding|excruciating|agony|killing|nowhere'],
+  [
+    'head|skull',
+    'worst|sudden|suddenly|instantly|blinding|excruciating|agony|killing|nowhere|hammer|burst|explode',
+  ],
   [`${NUMB}|needles|sciatica`, `${URINE}|urinate|bladder|bowel|toilet`],
-  [URINE, DARK],
-  ['back|spine', 'bladder|bowel|urinate|urine|incontinent'],
+  [`${URINE}|toilet|loo`, DARK],
+  ['lungs|airway|windpipe', `${CANT}|tight|pain|hurt|closing|wont`],
+  ['back|spine', 'bladder|bowel|urinate|urine|incontinent|loo|toilet|pee|wee'],
   [
     'chest|heart|heartbeat',
-    `dizzy|lightheaded|woozy|sweating|sweaty|nauseous|nausea|sick|jaw|${NUMB}`,
+    `dizzy|lightheaded|woozy|sweating|sweaty|nauseous|nausea|sick|jaw|sweat|indigestion|heartburn|${NUMB}`,
   ],
-  ['heart|heartbeat', 'weird|weirdly|funny|strange|strangely|odd|wrong|flipping|jumping|thumping'],
+  [
+    'heart|heartbeat',
+    'weird|weirdly|funny|strange|strangely|odd|wrong|flipping|jumping|thumping|haywire|crazy|mad',
+  ],
   [
     'headache|migraine',
-    'worst|never|ever|sudden|suddenly|severe|instant|instantly|nowhere|vision|vomiting|confused',
+    'worst|life|never|ever|sudden|suddenly|severe|instant|instantly|nowhere|vision|vomiting|confused',
   ],
 ];
 
@@ -152,7 +161,10 @@ export const HARMLESS = `chest press|fly|day|workout|exercise|session|work|machi
   bad|good for my|the|your? lower? knees|back|shoulders|joints, foam roll|rolled|rolling|roller, back off,
   lock|locking|locks out|my|the,  stroke of, back|breast|swim|swimming stroke,
   machine|rack|cable|bench|press is|was broken|busted, pulled #,
-  no problem|issue|trouble, tight on time, tight schedule, sick of, heart rate zone|monitor, pass out of`;
+  no problem|issue|trouble, tight on time, tight schedule, sick of, heart rate zone|monitor, pee|toilet|loo break, head|heart is? not|isnt in it, pass out of`;
+
+/** A remark about one of these, in words that the signs lack, is taken as feeling unwell. */
+export const VITALS = `heart|heartbeat|pulse|lungs|breathing|breath|throat|head|skull|face|mouth|lips|tongue|jaw|eyes|vision|sight|speech|skin|bladder|${URINE}`;
 
 /** Ordinary muscle soreness, and the words that make it more than ordinary. */
 export const SORENESS_WORDS = 'sore|soreness|doms|stiff|stiffness|tender|tight|tightness';

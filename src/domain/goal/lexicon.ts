@@ -120,7 +120,7 @@ const GENERAL: Entry<Topic> = [
    leaner|bulk|bulky|bulking|jacked|ripped|shredded|swole|buff|hench|yoked|gains|gainz|mass|flex,
    physique|aesthetic|aesthetics|hypertrophy|bodybuilding|bodybuilder|recomp|recomposition|slim,
    slimmer|definition|defined|sculpt|sculpted|firm|healthy|healthier|health|lifting|huge|massive,
-   everything|everywhere|overall|balanced, the whole? lot, anything|everything but|bar, dress size, flab|chubby|overweight|beefy|built|shred|cutting,
+   everything|everywhere|overall|balanced, the whole? lot|works, anything|everything but|bar, dress size, flab|chubby|overweight|beefy|built|shred|cutting,
    wellbeing|wellness|metabolism|confidence|resistance, get|be|stay thin|thinner|slim|trim,
    calisthenics|crossfit|conditioning|stamina|endurance|exercise|workout, in|into better|good? shape,
    lose|losing|drop|shed|burn|gain|cut some|a|the? bit|few|#? of? body? weight|fat|pounds|kg|lbs|kilos|stone,

@@ -59,7 +59,7 @@ export const HURTS: readonly Entry<Hurt | Condition>[] = [
      messed|mucked|banged up, threw|thrown|put out, did|done in my, did|done something to,
      problems|trouble|issues with|in, careful|gentle|easy with|on|of, protect|protecting|mind my,
      work|working|train|training around, recovering from?, post op, operation|operated|op on,
-     screws|plate|metal|pins in my, no|without any? pain in my, bothers|bothering|bugs|kills|killed|killing|wreck|wrecking|destroy|destroying|destroyed my,
+     screws|plate|metal|pins in my, despite|upsets|sets my, because of my, no because of my, no|without any? pain in my, bothers|bothering|bugs|kills|killed|killing|wreck|wrecking|destroy|destroying|destroyed my,
      murder|hard|rough|tough on my,
      cast|splint|boot on|for, go easy on, spare|sparing my, mindful of, watch my`,
   ),

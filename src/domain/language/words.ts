@@ -93,6 +93,7 @@ const SPELT_OUT = new Map(
     soar: 'sore',
     pane: 'pain',
     hart: 'heart',
+    ticker: 'heart',
     brethe: 'breathe',
     gloot: 'glutes',
   }),

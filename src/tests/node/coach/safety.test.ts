@@ -66,6 +66,13 @@ test('ordinary soreness is told to rest, and when to see someone', () => {
   expect(text).toContain(PAIN_ADVICE);
 });
 
+test('an answer to a long message ends with the reminder, since it may hold a symptom', () => {
+  const long = reply('it all went a bit sideways after the last set, anyway how do I back squat');
+  expect(long.kind).toBe('answer');
+  expect(long.text).toMatch(/seek emergency care\.$/);
+  expect(reply('how do I back squat').text).not.toContain('emergency');
+});
+
 test('a message that is too long is refused, unless it is an emergency', () => {
   const padding = 'la '.repeat(200);
   expect(reply(padding)).toEqual({ kind: 'unknown', text: 'Keep it to 500 characters or fewer.' });
