@@ -105,7 +105,7 @@ test('export, delete and restore give back the records, but no subscription', as
   await page.goto('/settings');
   const file = await download(page, /^Export data/);
   expect(file.name).toBe('workout-plan-2027-01-11.json');
-  expect(JSON.parse(file.text)).toMatchObject({ version: 1, training, archive, chat });
+  expect(JSON.parse(file.text)).toMatchObject({ version: 2, training, archive, chat });
 
   await deleteAll(page);
   await chooseFile(page, `\ufeff${JSON.stringify(JSON.parse(file.text), null, 2)}\r\n`);
@@ -134,7 +134,7 @@ test('a bad file, a cancel and full storage each change nothing', async ({ page 
   await expectAccessible(page);
   for (const [file, cause] of [
     [exported.slice(0, 5000), 'cut off'],
-    [exported.replace('"version":1', '"version":2'), 'newer version'],
+    [exported.replace('"version":2', '"version":3'), 'newer version'],
     [{ path: huge }, 'over 50 MB'],
     [exported, 'It replaces the plan'],
   ]) {

@@ -77,17 +77,17 @@ test('cancelling with nothing logged keeps the session on offer', async ({ page 
   await expect(heading(page, 'No finished workout here')).toBeVisible();
 });
 
-test.describe('a double tap on "Set done"', () => {
-  async function doubleTap(page) {
-    const { x, y } = await centreOf(button(page, 'Set done'));
-    // With the clock stopped, the two taps are always close together, however slow the machine.
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-    await page.touchscreen.tap(x, y);
-    await page.clock.runFor(200);
-    await page.touchscreen.tap(x, y);
-    await page.clock.resume();
-  }
+async function doubleTap(page, label = 'Set done') {
+  const { x, y } = await centreOf(button(page, label));
+  // With the clock stopped, the two taps are always close together, however slow the machine.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(200);
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+}
 
+test.describe('a double tap on "Set done"', () => {
   test('logs one set and leaves its rest running', async ({ page }) => {
     await openPlayer(page);
     await doubleTap(page);
@@ -116,4 +116,45 @@ test.describe('a double tap on "Set done"', () => {
     await button(page, 'Yes, log it').click();
     await expect.poll(() => loggedSets(page)).toMatchObject([{ actualLoad: 200 }]);
   });
+});
+
+test('a double tap on Pain leaves its sheet open', async ({ page }) => {
+  await openPlayer(page);
+  await doubleTap(page, 'Pain');
+  await button(page, 'Report pain and stop').click({ trial: true });
+});
+
+test('double taps into and out of the Upgrade sheet press nothing else', async ({ page }) => {
+  await openPlayer(page);
+  await doubleTap(page, 'Swap');
+  await button(page, 'Not now').click({ trial: true });
+  await expect(page.getByRole('dialog').getByRole('status')).toHaveCount(0);
+  await doubleTap(page, 'Not now');
+  await button(page, 'Set done').click({ trial: true });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('picking another exercise keeps a finished warm-up', async ({ page }) => {
+  await openPlayer(page, workoutOf(undefined, { warmedUp: false }));
+  await button(page, 'Start warm-up').click();
+  await page.clock.fastForward('06:00');
+  await button(page, /Show the whole workout$/).click();
+  await button(page, 'Do this now: Goblet squat').click();
+  await expect(page.getByText('Goblet squat is first.', { exact: true })).toBeVisible();
+});
+
+test('a toast covers no button at the top or the foot, and lets taps through', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPlayer(page);
+  await button(page, 'Skip').click();
+  await button(page, /^Do it later/).click();
+  const toast = page.getByRole('status').filter({ hasText: 'moves to the end' });
+  await expect(toast).toHaveCSS('pointer-events', 'none');
+  const [name, main] = await Promise.all(
+    [/^Dumbbell bench press\./, 'Set done'].map((label) => button(page, label).boundingBox()),
+  );
+  await expect(async () => {
+    const { y, height } = await toast.boundingBox();
+    expect([y > name.y + name.height, y + height < main.y]).toEqual([true, true]);
+  }).toPass();
 });

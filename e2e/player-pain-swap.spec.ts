@@ -75,6 +75,34 @@ test('pain in the rest after an exercise is about that exercise', async ({ page 
   await expect(sheet(page)).toContainText('Back squat is over for today');
 });
 
+test('pain in a warm-up move ends the warm-up and keeps the first lift', async ({ page }) => {
+  await openPlayer(page, workoutOf(setsOf('bench-press', 60), { warmedUp: false }));
+  await button(page, 'Start warm-up').click();
+  await reportPain(page, 'Ankle', 2);
+  await expect(sheet(page)).toContainText('The warm-up is over for today');
+  await button(page, 'Go on to other exercises').click();
+  await expect(button(page, /^Bench press\./)).toBeVisible();
+  await page.reload();
+  await expect(heading(page, 'Set 1 of 3')).toBeVisible();
+  expect((await storedTraining(page)).painReports).toMatchObject([{ exerciseId: null }]);
+});
+
+test('pain in the ramp sets is about the lift', async ({ page }) => {
+  await openPlayer(page, workoutOf(setsOf('bench-press', 60), { warmedUp: false }));
+  await button(page, 'Start warm-up').click();
+  await page.clock.fastForward('06:00');
+  await expect(heading(page, 'Ready to go')).toBeVisible();
+  await reportPain(page, 'Ankle', 2);
+  await expect(sheet(page)).toContainText('Bench press is over for today');
+});
+
+test('the Pain Sheet says what "Keep my plan" changed', async ({ page }) => {
+  await openPlayer(page, logNext(workoutOf()));
+  await reportPain(page, 'Knee', 3);
+  await button(page, /^Keep my plan/).click();
+  await expect(sheet(page)).toContainText('The plan no longer works around your knee.');
+});
+
 test('chest pain leads with the emergency signs, even when it ends the workout', async ({
   page,
 }) => {

@@ -74,6 +74,7 @@ test('the sheet opens above the player and closes in every usual way', async ({ 
     await expect(button(page, 'Start free trial')).toBeInViewport({ ratio: 1 });
     await expect(page.getByText(/^7 days free/)).toBeInViewport({ ratio: 1 });
     await expect(text(page, 'Exercise swaps')).toBeInViewport({ ratio: 1 });
+    await button(page, 'Not now').click({ trial: true });
     await close();
     await expect(sheet(page)).toBeHidden();
   }

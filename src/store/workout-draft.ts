@@ -12,6 +12,7 @@ const record = smallRecord<Draft>(
   z.object({
     step: z.string(),
     reps: z.optional(z.number()),
+    aim: z.optional(z.number()),
     load: z.nullish(z.number()),
     timer: z.nullish(z.object({ startedAt: z.number(), stages: z.array(z.number()) })),
   }),
@@ -25,9 +26,9 @@ export const draftOf = (step: string, { draft } = useDraftStore.getState()): Dra
 
 export const useWorkoutDraft = (step: string) => useDraftStore((state) => draftOf(step, state));
 
-/** There is one draft: editing another step drops the one before. */
+/** There is one draft: editing another step drops the one before. New reps end the old aim. */
 export function editDraft(step: string, fields: Omit<Draft, 'step'>): void {
-  const draft = { ...draftOf(step), ...fields, step };
+  const draft = { ...draftOf(step), ...('reps' in fields && { aim: undefined }), ...fields, step };
   useDraftStore.setState({ draft });
   void record.write(draft);
 }

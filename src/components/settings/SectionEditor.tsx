@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { ChangeList } from '@/components/review/ChangeList';
-import { Button, Card, LeaveGuard, Notice, Page, Txt } from '@/components/ui';
-import { TapGuard } from '@/components/workout/TapGuard';
+import { Button, Card, LeaveGuard, Notice, Page, TapGuard, Txt } from '@/components/ui';
 import { applySetup } from '@/domain/plan/apply-setup';
 import type { ChangeLog } from '@/domain/training/types';
 import { useTraining } from '@/hooks/use-training';

@@ -14,6 +14,7 @@ import { colors, COLUMN_WIDTH, palettes, radius, space, type GroundName } from '
 
 import { Button, IconButton } from './Button';
 import { Ground } from './ground';
+import { TapGuard } from './TapGuard';
 import { Txt } from './Txt';
 
 interface Props {
@@ -43,40 +44,43 @@ export function Sheet({ visible, onClose, title, footer, ground = 'light', child
       aria-label={title}
     >
       <Ground value={ground}>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.panel,
-              { backgroundColor: palettes[ground].ground, borderColor: palettes[ground].border },
-              { paddingBottom: insets.bottom },
-            ]}
-          >
-            <View style={styles.head}>
-              <Txt variant="heading" style={styles.title}>
-                {title}
-              </Txt>
-              <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
-            </View>
-            <ScrollView
-              // A sheet that moves on to another step starts at the top.
-              key={title}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+        {/* It opens under the thumb, and so does each next step. */}
+        <TapGuard view={title} style={styles.fill}>
+          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <View
+              onAccessibilityEscape={onClose}
+              style={[
+                styles.panel,
+                { backgroundColor: palettes[ground].ground, borderColor: palettes[ground].border },
+                { paddingBottom: insets.bottom },
+              ]}
             >
-              {children}
-            </ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
-          />
-        </KeyboardAvoidingView>
+              <View style={styles.head}>
+                <Txt variant="heading" style={styles.fill}>
+                  {title}
+                </Txt>
+                <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+              </View>
+              <ScrollView
+                // A sheet that moves on to another step starts at the top.
+                key={title}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={[styles.backdrop, { minHeight: insets.top + space.xl }]}
+            />
+          </KeyboardAvoidingView>
+        </TapGuard>
       </Ground>
     </Modal>
   );
@@ -115,6 +119,7 @@ export function ConfirmSheet({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   // Reversed, so that the panel comes before the backdrop and takes the focus.
   scrim: { flex: 1, flexDirection: 'column-reverse', backgroundColor: colors.scrim },
   backdrop: { flexGrow: 1 },
@@ -134,7 +139,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     paddingTop: space.md,
   },
-  title: { flex: 1 },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.md },
   footer: { padding: space.lg, paddingTop: space.xs, gap: space.sm },
 });

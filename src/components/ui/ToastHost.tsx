@@ -13,6 +13,9 @@ export function toast(message: string) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Clear of the tab bar, a page's footer and the player's two rows of buttons. */
+const ABOVE_BUTTONS = 144;
+
 const config: ToastConfig = {
   note: ({ text1, isVisible }) =>
     isVisible && (
@@ -25,10 +28,16 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Ground value="navy">
-      <Toast type="note" config={config} topOffset={top + space.sm} visibilityTime={3000} />
+      <Toast
+        type="note"
+        config={config}
+        position="bottom"
+        bottomOffset={bottom + ABOVE_BUTTONS}
+        visibilityTime={3000}
+      />
     </Ground>
   );
 }
@@ -36,7 +45,8 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     maxWidth: COLUMN_WIDTH,
-    marginHorizontal: 56,
+    pointerEvents: 'none',
+    marginHorizontal: space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.card,

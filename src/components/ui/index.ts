@@ -17,6 +17,7 @@ export { GroupTitle, Row, RowGroup } from './Row';
 export { ScalePicker } from './ScalePicker';
 export { Segmented } from './Segmented';
 export { ConfirmSheet, Sheet } from './Sheet';
+export { TapGuard } from './TapGuard';
 export { FieldError, TextField } from './TextField';
 export { toast, ToastHost } from './ToastHost';
 export { Touch } from './Touch';

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -33,14 +34,30 @@ function OtherButton({ title, onPress }: Action) {
   );
 }
 
+interface Props {
+  /** Names what the buttons act on. */
+  view: string;
+  main: MainAction;
+  others: Action[];
+}
+
 /** The foot of the player. The main button stays one element, so a screen reader keeps its place. */
-export function Controls({ main, others }: { main: MainAction; others: Action[] }) {
+export function Controls({ view, main, others }: Props) {
   const sizes = useSizes();
+  // A clock can run out under the thumb, and "Skip rest" must not be released as "Set done".
+  const pressedOn = useRef<string | null>(null);
+  const release = () => {
+    // A screen reader presses with no touch before it.
+    const meant = pressedOn.current ?? view;
+    pressedOn.current = null;
+    if (meant === view) main.onPress?.();
+  };
   return (
     <View style={styles.controls}>
       <Touch
         label={main.title}
-        onPress={main.onPress}
+        onPressIn={() => (pressedOn.current = view)}
+        onPress={release}
         style={[styles.main, main.calm && styles.calm, { minHeight: sizes.main }]}
       >
         {main.icon && <Icon name={main.icon} size={24} />}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TapGuard } from '@/components/ui';
+
 import { Controls, type Action, type MainAction } from './Controls';
 import { Announce } from './feedback';
 import { Stage } from './Stage';
-import { TapGuard } from './TapGuard';
 
 export interface FrameView {
   /** Names what is on screen. A change slides the content in and holds off a double tap. */
@@ -28,7 +29,7 @@ export function Frame({ announcement, main, others, covered, ...stage }: Props) 
     <TapGuard view={`${stage.view} ${covered}`} style={styles.fill}>
       <Announce text={announcement} />
       <Stage {...stage} />
-      <Controls main={main} others={others} />
+      <Controls view={stage.view} main={main} others={others} />
     </TapGuard>
   );
 }

@@ -50,7 +50,7 @@ export function Lifting({
   open,
   onLog,
 }: Props) {
-  const { exercise, position, entry, usual, hold, edit } = current;
+  const { exercise, position, entry, usual, hold, holdSeconds, edit } = current;
   const { units } = training.profile;
   const holdStage = useStage(hold);
   const place = `${position.index} ${exercise.id}`;
@@ -74,11 +74,11 @@ export function Lifting({
     open({ kind: 'swap', options: swapOptions(training, exercise.id, contextNow()) });
   const start = () => {
     endRest();
-    edit({ timer: startHold(entry.reps, exercise.perSide, Date.now()) });
+    edit({ reps: holdSeconds, timer: startHold(holdSeconds, exercise.perSide, Date.now()) });
   };
   const stop = (running: Timer) => {
     const { seconds, timer } = stopHold(running, Date.now());
-    edit({ timer, reps: seconds });
+    edit({ timer, reps: seconds, aim: holdSeconds });
   };
 
   const onUndo = undoable ? () => undo(undoable) : undefined;

@@ -7,9 +7,18 @@ import { BackHandler, Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Session, Training, Workout } from '@/domain/training/types';
+import { warmUpStep } from '@/domain/workout/draft';
 import { logSet, type Entry } from '@/domain/workout/log';
-import { exerciseProgress, painSuspects, type Position } from '@/domain/workout/position';
+import {
+  exerciseProgress,
+  painSuspects,
+  type Phase,
+  type Position,
+} from '@/domain/workout/position';
+import { stageAt } from '@/domain/workout/timer';
+import { useSubscription } from '@/store/entitlement';
 import { act } from '@/store/training';
+import { draftOf } from '@/store/workout-draft';
 
 import { haptics } from './feedback';
 import { Lifting } from './Lifting';
@@ -29,10 +38,17 @@ interface Props {
   setSheet: (sheet: OpenSheet | null) => void;
 }
 
+function phaseNow({ warmedUp }: Workout, session: Session, resting: boolean): Phase {
+  if (warmedUp) return resting ? 'rest' : 'set';
+  const timer = draftOf(warmUpStep(session))?.timer;
+  return timer && stageAt(timer, Date.now()).secondsLeft === 0 ? 'ramp' : 'moves';
+}
+
 export function RunningWorkout({ training, workout, session, position, sheet, setSheet }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const current = useCurrentSet(training, session, position);
   const resting = useResting(workout.rest);
+  const upgrading = useSubscription((state) => state.upgradeOpen);
   const { number, count } = exerciseProgress(session);
 
   useEffect(() => {
@@ -49,9 +65,12 @@ export function RunningWorkout({ training, workout, session, position, sheet, se
     haptics.logged();
   };
   const openPain = useLatestCallback(() =>
-    setSheet({ kind: 'pain', exerciseIds: painSuspects(session, position, resting) }),
+    setSheet({
+      kind: 'pain',
+      exerciseIds: painSuspects(session, position, phaseNow(workout, session, resting)),
+    }),
   );
-  const shared = { training, session, current, covered: sheet !== null };
+  const shared = { training, session, current, covered: sheet !== null || upgrading };
 
   return (
     <>

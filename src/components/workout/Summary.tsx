@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeList } from '@/components/review/ChangeList';
 import { InjuryQuestion } from '@/components/review/InjuryQuestion';
 import { PainAdvice } from '@/components/review/PainAdvice';
-import { Button, Card, HeroCard, NextFrame, Notice, Page, Txt } from '@/components/ui';
+import { Button, Card, HeroCard, NextFrame, Notice, Page, TapGuard, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
 import { longDate } from '@/domain/calendar/dates';
 import { AREA_LABELS } from '@/domain/catalogue/labels';
@@ -22,7 +22,6 @@ import { space } from '@/theme';
 import { ExerciseSets } from './ExerciseSets';
 import { CorrectSheet } from './sheets/CorrectSheet';
 import { PainSheet } from './sheets/PainSheet';
-import { TapGuard } from './TapGuard';
 
 interface Props {
   record: BlockRecord;

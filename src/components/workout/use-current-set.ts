@@ -19,6 +19,7 @@ export function useCurrentSet(training: Training, session: Session, position: Po
     profile,
     entry,
     hold: draft?.timer ?? null,
+    holdSeconds: draft?.aim ?? entry.reps,
     usual: usualLoad(position, training),
     last: lastTime(training, exercise.id),
     ramp: position.earlier.length === 0 ? rampSets(entry.load, exercise, profile) : [],

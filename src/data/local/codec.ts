@@ -1,8 +1,8 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import * as z from 'zod/mini';
 
-/** Of stored records and of export files. */
-export const FORMAT_VERSION = 1;
+/** Of stored records and of export files. Format 1 is a subset of 2, and is read as it is. */
+export const FORMAT_VERSION = 2;
 
 export type Fault = 'damaged' | 'newer' | 'unavailable';
 export type Reading<Value> =

@@ -122,6 +122,7 @@ const block = z
     startDate: date,
     status: blockStatus,
     days: planDays,
+    beforePause: z.optional(planDays),
     notes: z.array(z.string()),
     pushDropped: z.boolean(),
     weeks: z.array(week),
@@ -165,7 +166,7 @@ const blockRecord = {
     z.object({
       id,
       sessionId: id,
-      exerciseId,
+      exerciseId: z.nullable(exerciseId),
       area,
       severity: oneToFive,
       reviewed: z.boolean(),

@@ -53,7 +53,7 @@ export const rawCopyText = (records: Record<string, string | null>): string =>
 const headSchema = z.object({ app: z.enum([APP, RAW_APP]), version: z.optional(z.unknown()) });
 
 const outlineSchema = z.object({
-  version: z.literal(FORMAT_VERSION),
+  version: z.literal([1, FORMAT_VERSION]),
   exportedAt: instant,
   training: z.looseObject({}),
   archive: z.array(z.unknown()),

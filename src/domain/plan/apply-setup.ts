@@ -7,7 +7,7 @@ import { about, loadMove } from '@/domain/progression/wording';
 import { isAllowed } from '@/domain/safety/filter';
 import type { Setup } from '@/domain/training/profile';
 import { withReasons } from '@/domain/training/reasons';
-import { daysAhead, exerciseIdsOf } from '@/domain/training/sessions';
+import { daysAhead, exerciseIdsOf, withBlock } from '@/domain/training/sessions';
 import type { Context, Profile, Reason, Rule, Training } from '@/domain/training/types';
 import { prescribedLoad } from '@/domain/weight/loadable';
 
@@ -57,9 +57,13 @@ function redesignFor(
     [{ kind, message: `${capitalise(text)}.`, exerciseIds: [] }],
     context,
   );
-  // Exercises that were only paused never left the design, so nothing has a place to win back.
-  const paused = exerciseIdsOf(block.days).some((id) => reopened.includes(id));
-  return refit(noted, { kind, text }, context, paused ? [] : reopened);
+  const declined = before.injuries.some(
+    ({ area, confirmed }) => !confirmed && profile.injuries.every((rule) => rule.area !== area),
+  );
+  const keep = (declined && block.beforePause) || block.days;
+  // Exercises that were only paused are still in that design, so nothing has a place to win back.
+  const paused = exerciseIdsOf(keep).some((id) => reopened.includes(id));
+  return refit(noted, { kind, text }, context, paused ? [] : reopened, keep);
 }
 
 /** Loads that read differently because the plates or the heaviest dumbbell changed. */
@@ -93,7 +97,12 @@ export const applySetup =
       .filter((exercise) => !isAllowed(exercise, before) && isAllowed(exercise, profile))
       .map(({ id }) => id);
     const refitted = redesignFor({ ...training, profile }, before, reopened, context);
-    const eased = easeBackIn(refitted, before, context);
+    const answered = profile.injuries.every(({ confirmed }) => confirmed);
+    const eased = easeBackIn(
+      answered ? withBlock(refitted, { beforePause: undefined }) : refitted,
+      before,
+      context,
+    );
     return settle(
       withReasons(eased, kitReasons(eased, before, context.catalogue), context),
       context,

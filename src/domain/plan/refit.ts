@@ -41,13 +41,14 @@ const weekdaysOf = (days: readonly PlanDay[]) => days.map(({ weekday }) => weekd
 
 /**
  * Fits the rest of the block to the profile. `reopened` are exercises that have just become
- * allowed, and may win their place back.
+ * allowed, and may win their place back. `keep` is the design to start from.
  */
 export function refit(
   training: Training,
   cause: Cause,
   context: Context,
   reopened: string[] = [],
+  keep = training.block.days,
 ): Training {
   const { block, profile } = training;
   const ahead = block.weeks
@@ -55,7 +56,7 @@ export function refit(
     .map(({ index }) => index);
   if (block.status !== 'active') return training;
 
-  const { days, notes, reasons } = redesign(training, profile, block.days, context, reopened);
+  const { days, notes, reasons } = redesign(training, profile, keep, context, reopened);
   const weeks = block.weeks.map((week) => {
     const { exception } = week;
     if (!exception || !ahead.includes(week.index)) return week;

@@ -70,6 +70,7 @@ export function replaceInPlan(
     if (exception && !own) return null;
     weeks.push(exception && own ? { ...week, exception: { ...exception, days: own } } : week);
   }
-  const replaced = withBlock(training, { days, weeks });
+  // A later "Keep my plan" must not undo this.
+  const replaced = withBlock(training, { days, weeks, beforePause: undefined });
   return inPlan(to, block.days) ? replaced : introduce(replaced, slot, 'normal', catalogue);
 }

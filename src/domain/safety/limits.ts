@@ -1,6 +1,6 @@
 import { AREA_LABELS } from '@/domain/catalogue/labels';
 import type { Area } from '@/domain/catalogue/vocabulary';
-import type { InjuryRule, Training } from '@/domain/training/types';
+import type { InjuryRule, PainReport, Training } from '@/domain/training/types';
 
 import type { Limits, Obstacle } from './filter';
 
@@ -19,11 +19,14 @@ export const areaRule = (
   confirmed,
 });
 
+export const blamedBy = ({ exerciseId }: Pick<PainReport, 'exerciseId'>): string[] =>
+  exerciseId === null ? [] : [exerciseId];
+
 /** The profile's limits, plus whatever hurt during this session, however mildly. */
 export function limitsInSession({ profile, painReports }: Training, sessionId: string): Limits {
   const hurt = painReports
     .filter((report) => report.sessionId === sessionId)
-    .map((report) => areaRule(report.id, report.area, [report.exerciseId], true));
+    .map((report) => areaRule(report.id, report.area, blamedBy(report), true));
   return { ...profile, injuries: [...hurt, ...profile.injuries] };
 }
 

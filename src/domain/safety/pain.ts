@@ -6,11 +6,11 @@ import { settle } from '@/domain/plan/settle';
 import { withLift, withoutRise } from '@/domain/progression/lifts';
 import { about } from '@/domain/progression/wording';
 import { withReasons } from '@/domain/training/reasons';
-import { currentWeek, daysAhead, findSession } from '@/domain/training/sessions';
-import type { Context, Profile, Rule, Training } from '@/domain/training/types';
+import { currentWeek, daysAhead, findSession, withBlock } from '@/domain/training/sessions';
+import type { Context, PainReport, Profile, Rule, Training } from '@/domain/training/types';
 
 import { isAllowed } from './filter';
-import { areaRule, SEVERITY } from './limits';
+import { areaRule, blamedBy, SEVERITY } from './limits';
 
 /** Areas whose pain report waits for the user's yes or no. */
 export const pendingInjuryAreas = ({ injuries }: Profile): Area[] =>
@@ -18,7 +18,7 @@ export const pendingInjuryAreas = ({ injuries }: Profile): Area[] =>
 
 /**
  * Keeps the areas, and the exercises that hurt, out of later sessions until the user answers. The
- * design stays as it is for now, so that a prompt "no" brings back the same exercises.
+ * design stays as it is for now, unless a whole day would be empty, and a "no" brings it back.
  */
 export function pauseAreas(
   training: Training,
@@ -39,7 +39,11 @@ export function pauseAreas(
       : [...injuries, areaRule(context.newId(), area, exerciseIds, false)];
   }
   const profile = { ...training.profile, injuries };
-  const paused = { ...training, profile };
+  const { days, beforePause = days } = training.block;
+  const paused = withBlock(
+    { ...training, profile },
+    pendingInjuryAreas(profile).length > 0 ? { beforePause } : {},
+  );
   const emptiesADay = daysAhead(training.block).some(({ slots }) =>
     slots.every((slot) => !isAllowed(context.catalogue.exercise(slot.exerciseId), profile)),
   );
@@ -69,15 +73,15 @@ function holdAfterPain(training: Training, exerciseId: string, context: Context)
   );
 }
 
-export interface Pain {
-  exerciseId: string;
-  area: Area;
-  severity: number;
+export interface Pain extends Pick<PainReport, 'exerciseId' | 'area' | 'severity'> {
   /** For a workout that has just finished; otherwise the running one. */
   sessionId?: string;
 }
 
-/** Saves the report, which takes the exercise and all else that stresses the area out of today. */
+/**
+ * Saves the report, which takes the exercise and all else that stresses the area out of today. It
+ * also ends a warm-up, so that a move that hurt never comes back.
+ */
 export const reportPain =
   (pain: Pain): Rule =>
   (training, context) => {
@@ -104,11 +108,11 @@ export const reportPain =
     const saved = {
       ...training,
       painReports: [...painReports, report],
-      workout: workout && { ...workout, rest: null },
+      workout: workout && { ...workout, warmedUp: true, rest: null },
     };
-    const held = holdAfterPain(saved, exerciseId, context);
+    const held = exerciseId === null ? saved : holdAfterPain(saved, exerciseId, context);
     return settle(
-      pauseAreas(held, severity >= SEVERITY.offersRule ? [area] : [], [exerciseId], context),
+      pauseAreas(held, severity >= SEVERITY.offersRule ? [area] : [], blamedBy(pain), context),
       context,
     );
   };

@@ -111,6 +111,8 @@ export interface Block {
   status: 'active' | 'completed' | 'abandoned';
   /** The weekly design, from which every session not yet started is derived. */
   days: PlanDay[];
+  /** The design before a pain report that waits for its yes or no. A no brings it back. */
+  beforePause?: PlanDay[];
   /** What the design could not do, in plain words. */
   notes: string[];
   /** The push week keeps the sets of week 2, after a very hard week. */
@@ -145,7 +147,8 @@ export interface Review {
 export interface PainReport {
   id: string;
   sessionId: string;
-  exerciseId: string;
+  /** Null for the warm-up. */
+  exerciseId: string | null;
   area: Area;
   severity: number;
   reviewed: boolean;

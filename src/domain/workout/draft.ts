@@ -14,6 +14,8 @@ export interface Draft {
   reps?: number;
   load?: number | null;
   timer?: Timer | null;
+  /** The seconds that a hold was set to, while `reps` is what an early stop made of them. */
+  aim?: number;
 }
 
 /** Names the next set of an exercise. It stays the same when a set is skipped or put off. */

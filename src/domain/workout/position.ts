@@ -65,8 +65,21 @@ export function exerciseRecords(session: Session) {
   }));
 }
 
-/** What a pain report may be about, likeliest first. In a rest, that is the exercise just done. */
-export function painSuspects(session: Session, current: SetRef, resting: boolean): string[] {
-  const justDone = lastLoggedPosition(session)?.exerciseId ?? current.exerciseId;
-  return unique(resting ? [justDone, current.exerciseId] : [current.exerciseId, justDone]);
+/** `moves` and `ramp` are the two parts of the warm-up. */
+export type Phase = 'moves' | 'ramp' | 'set' | 'rest';
+
+/**
+ * What a pain report may be about, likeliest first; null is the warm-up. In a rest, that is the
+ * exercise just done.
+ */
+export function painSuspects(session: Session, current: SetRef, phase: Phase): (string | null)[] {
+  const before =
+    phase === 'moves' || phase === 'ramp'
+      ? null
+      : (lastLoggedPosition(session) ?? current).exerciseId;
+  return unique(
+    phase === 'moves' || phase === 'rest'
+      ? [before, current.exerciseId]
+      : [current.exerciseId, before],
+  );
 }

@@ -85,6 +85,45 @@ test('a rest that runs out buzzes once and is announced; a skipped one does not 
   expect(player.vibrate).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ['Skip rest', 'Set done', setsOf('back-squat', 100, { restSec: 5 })],
+  ['Stop timer', 'Start timer', setsOf('plank', null, { count: 1, targetReps: 5 })],
+])('a thumb on "%s" as the clock runs out logs nothing', async (held, first, sets) => {
+  const player = await openPlayer(workoutOf(sets));
+  const { fireEvent } = jest.requireActual('expo-router/testing-library');
+  const { useTrainingStore } = jest.requireActual('@/store/training');
+  await player.tap(first);
+  const { block } = useTrainingStore.getState().training;
+  fireEvent(player.screen.getByLabelText(held), 'pressIn');
+  await player.wait(11);
+  await player.tap('Set done');
+  expect(useTrainingStore.getState().training.block).toBe(block);
+
+  await player.tap('Set done');
+  expect(useTrainingStore.getState().training.block).not.toBe(block);
+});
+
+test('"Time it again" times what was set, unless the seconds have been changed since', async () => {
+  const player = await openPlayer(workoutOf(setsOf('plank', null, { targetReps: 40 })));
+  const stopEarly = async () => {
+    await player.wait(7);
+    await player.tap('Stop timer');
+    expect(player.has('Seconds, 2')).toBe(true);
+  };
+  await player.tap('Start timer');
+  await stopEarly();
+  await player.tap('Time it again');
+  await player.wait(46);
+  expect(player.has('Seconds, 40')).toBe(true);
+
+  await player.tap('Time it again');
+  await stopEarly();
+  await player.tap('More seconds');
+  await player.tap('Time it again');
+  await player.wait(11);
+  expect(player.has('Seconds, 5')).toBe(true);
+});
+
 test('a hold on both sides buzzes at each start and end', async () => {
   const player = await openPlayer(workoutOf(setsOf('side-plank', null, { targetReps: 10 })));
   await player.tap('Start timer');

@@ -161,7 +161,10 @@ const RULES = {
       const option = swapOptions(training, exerciseId, context)[pick];
       return option ? swapExercise(exerciseId, option.exercise.id, scope) : nothing;
     }),
-  pain: ({ pain }) => atCurrentSet(({ exerciseId }) => reportPain({ exerciseId, ...pain })),
+  pain: ({ pain }) =>
+    atCurrentSet(({ exerciseId, index }) =>
+      reportPain({ exerciseId: index === 0 ? null : exerciseId, ...pain }),
+    ),
   answerPain: ({ accept }) => [
     (training, context) =>
       pendingInjuryAreas(training.profile).reduce(

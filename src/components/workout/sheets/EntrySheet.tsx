@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm, type ResolverResult } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Sheet, TextField, Txt } from '@/components/ui';
+import { Button, Sheet, TapGuard, TextField, Txt } from '@/components/ui';
 import type { Exercise } from '@/domain/catalogue/types';
 import { capitalise } from '@/domain/common/words';
 import type { Units } from '@/domain/training/types';
@@ -10,8 +10,6 @@ import { parseLoad, parseReps } from '@/domain/weight/parse';
 import { fromKg, loadUnit } from '@/domain/weight/units';
 import type { Entry } from '@/domain/workout/log';
 import { fonts, space, type GroundName } from '@/theme';
-
-import { GuardedButtons } from './GuardedButtons';
 
 /** Android opens no keyboard for a field that is focused while its sheet is still appearing. */
 const FOCUS_AFTER_MS = 120;
@@ -83,9 +81,9 @@ export function EntrySheet(props: Props) {
       title={title}
       onClose={props.onClose}
       footer={
-        <GuardedButtons key={submit}>
+        <TapGuard view={submit}>
           <Button title={submit} onPress={save} />
-        </GuardedButtons>
+        </TapGuard>
       }
     >
       <View style={styles.fields}>

@@ -24,7 +24,8 @@ interface Props {
 export function OverviewSheet({ session, current, onClose }: Props) {
   const [correcting, setCorrecting] = useState<Position | null>(null);
   const jumpTo = (exerciseId: string) => {
-    current.edit({ timer: null });
+    // There is one draft, which may be the warm-up's.
+    if (current.hold) current.edit({ timer: null });
     act(doNow(exerciseId));
     onClose();
   };

@@ -21,16 +21,17 @@ import { capitalise } from '@/domain/common/words';
 import { EMERGENCY_SIGNS, mayBeEmergency, PAIN_ADVICE } from '@/domain/safety/advice';
 import { SEVERITY } from '@/domain/safety/limits';
 import { reportPain, type Pain } from '@/domain/safety/pain';
-import type { ChangeLog } from '@/domain/training/types';
+import { changesSince } from '@/domain/training/reasons';
+import type { Training } from '@/domain/training/types';
 import { finishWorkout } from '@/domain/workout/lifecycle';
-import { act, useTrainingStore } from '@/store/training';
+import { useTraining } from '@/hooks/use-training';
+import { act } from '@/store/training';
 
 import { Announce } from '../feedback';
-import { GuardedButtons } from './GuardedButtons';
 
 interface Props {
-  /** What may have hurt, likeliest first: between exercises there are two. */
-  exerciseIds: string[];
+  /** What may have hurt, likeliest first: between exercises there are two. Null is the warm-up. */
+  exerciseIds: Pain['exerciseId'][];
   /** For a workout that has just finished. */
   sessionId?: string;
   onClose: () => void;
@@ -60,7 +61,13 @@ function WithEmergencySigns({ area, children }: { area?: Area; children: ReactNo
   );
 }
 
-function Questions({ control, exerciseIds }: { control: Control<Pain>; exerciseIds: string[] }) {
+const nameOf = (id: Pain['exerciseId']) =>
+  id === null ? 'The warm-up' : catalogue.exercise(id).name;
+
+function Questions({
+  control,
+  exerciseIds,
+}: Pick<Props, 'exerciseIds'> & { control: Control<Pain> }) {
   return (
     <>
       <Txt variant="subheading">Where does it hurt?</Txt>
@@ -107,9 +114,9 @@ function Questions({ control, exerciseIds }: { control: Control<Pain>; exerciseI
               <ChipGroup label="During which exercise?" role="radiogroup">
                 {exerciseIds.map((id) => (
                   <Chip
-                    key={id}
+                    key={id ?? ''}
                     role="radio"
-                    title={catalogue.exercise(id).name}
+                    title={nameOf(id)}
                     selected={id === field.value}
                     onPress={() => field.onChange(id)}
                   />
@@ -124,7 +131,7 @@ function Questions({ control, exerciseIds }: { control: Control<Pain>; exerciseI
 }
 
 function Advice({ pain }: { pain: Pain }) {
-  const ended = `${catalogue.exercise(pain.exerciseId).name} is over for today, and your report is saved.`;
+  const ended = `${nameOf(pain.exerciseId)} is over for today, and your report is saved.`;
 
   return (
     <>
@@ -136,8 +143,8 @@ function Advice({ pain }: { pain: Pain }) {
 }
 
 function WaysOn({ pain, onClose }: { pain: Pain; onClose: () => void }) {
-  const running = useTrainingStore((state) => Boolean(state.training?.workout));
-  if (!running) return <Button title="Finish for today" onPress={onClose} />;
+  const { workout } = useTraining();
+  if (!workout) return <Button title="Finish for today" onPress={onClose} />;
 
   const end = {
     title: 'End workout',
@@ -163,15 +170,17 @@ export function PainSheet({ exerciseIds, sessionId, onClose }: Props) {
   });
   const { errors } = useFormState({ control });
   const area = useWatch({ control, name: 'area' });
-  const [saved, setSaved] = useState<{ pain: Pain; changes: ChangeLog[] } | null>(null);
-  const save = handleSubmit((pain) =>
-    setSaved({ pain, changes: act(reportPain({ ...pain, sessionId })) }),
-  );
+  const training = useTraining();
+  const [saved, setSaved] = useState<{ pain: Pain; before: Training } | null>(null);
+  const save = handleSubmit((pain) => {
+    act(reportPain({ ...pain, sessionId }));
+    setSaved({ pain, before: training });
+  });
+  // They go on to include what the answer to the injury question changes.
+  const changes = saved ? changesSince(saved.before, training) : [];
 
   const footer = saved ? (
-    <GuardedButtons>
-      <WaysOn pain={saved.pain} onClose={onClose} />
-    </GuardedButtons>
+    <WaysOn pain={saved.pain} onClose={onClose} />
   ) : (
     <>
       <FieldError message={(errors.area ?? errors.severity)?.message} />
@@ -194,9 +203,9 @@ export function PainSheet({ exerciseIds, sessionId, onClose }: Props) {
           <Questions control={control} exerciseIds={exerciseIds} />
         )}
       </WithEmergencySigns>
-      {saved && saved.changes.length > 0 && (
+      {changes.length > 0 && (
         <Card title="What changed, and why">
-          <ChangeList changes={saved.changes} />
+          <ChangeList changes={changes} />
         </Card>
       )}
     </Sheet>

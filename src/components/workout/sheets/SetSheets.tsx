@@ -10,7 +10,6 @@ import type { CurrentSet } from '../use-current-set';
 import { CorrectSheet } from './CorrectSheet';
 import { DetailsSheet } from './DetailsSheet';
 import { EntrySheet } from './EntrySheet';
-import { GuardedButtons } from './GuardedButtons';
 import { LeaveSheet } from './LeaveSheet';
 import { OverviewSheet } from './OverviewSheet';
 import { SkipSheet } from './SkipSheet';
@@ -23,7 +22,7 @@ export type OpenSheet =
   | { kind: 'bigJump'; load: number; usual: number }
   | { kind: 'correct'; position: Position }
   | { kind: 'swap'; options: SwapOption[] }
-  | { kind: 'pain'; exerciseIds: string[] };
+  | { kind: 'pain'; exerciseIds: (string | null)[] };
 
 interface Props {
   sheet: OpenSheet | null;
@@ -76,10 +75,10 @@ export function SetSheets({ sheet, session, current, onLog, onClose }: Props) {
           title="Is that right?"
           onClose={onClose}
           footer={
-            <GuardedButtons>
+            <>
               <Button title="Yes, log it" onPress={() => log(entry)} />
               <Button title="No, change it" kind="secondary" onPress={onClose} />
-            </GuardedButtons>
+            </>
           }
         >
           <Txt>{describeJump(sheet.load, sheet.usual, exercise, units)}</Txt>

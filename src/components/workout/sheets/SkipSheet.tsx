@@ -6,7 +6,6 @@ import { doLater, skipExercise, skipSet } from '@/domain/workout/rearrange';
 import { act } from '@/store/training';
 
 import type { CurrentSet } from '../use-current-set';
-import { GuardedButtons } from './GuardedButtons';
 
 interface Props {
   session: Session;
@@ -26,44 +25,40 @@ export function SkipSheet({ session, current, onClose }: Props) {
 
   return (
     <Sheet visible ground="navy" title={exercise.name} onClose={onClose}>
-      <GuardedButtons>
-        <RowGroup>
-          {!isLastExercise && (
-            <Row
-              icon="time-outline"
-              tint="neutral"
-              title="Do it later"
-              detail="Equipment taken? It moves to the end."
-              onPress={() => {
-                apply(doLater(exercise.id));
-                toast(`${exercise.name} moves to the end.`);
-              }}
-            />
-          )}
+      <RowGroup>
+        {!isLastExercise && (
           <Row
-            icon="play-skip-forward-outline"
+            icon="time-outline"
             tint="neutral"
-            title="Skip this set"
-            detail={
-              isLastExercise && setsLeft === 1
-                ? 'This ends the workout.'
-                : `Set ${position.setNumber} of ${position.setCount}`
-            }
-            onPress={() => apply(skipSet(position))}
+            title="Do it later"
+            detail="Equipment taken? It moves to the end."
+            onPress={() => {
+              apply(doLater(exercise.id));
+              toast(`${exercise.name} moves to the end.`);
+            }}
           />
-          {setsLeft > 1 && (
-            <Row
-              icon="play-forward-outline"
-              tint="neutral"
-              title="Skip this exercise"
-              detail={
-                isLastExercise ? 'This ends the workout.' : `${counted(setsLeft, 'set')} left`
-              }
-              onPress={() => apply(skipExercise(exercise.id))}
-            />
-          )}
-        </RowGroup>
-      </GuardedButtons>
+        )}
+        <Row
+          icon="play-skip-forward-outline"
+          tint="neutral"
+          title="Skip this set"
+          detail={
+            isLastExercise && setsLeft === 1
+              ? 'This ends the workout.'
+              : `Set ${position.setNumber} of ${position.setCount}`
+          }
+          onPress={() => apply(skipSet(position))}
+        />
+        {setsLeft > 1 && (
+          <Row
+            icon="play-forward-outline"
+            tint="neutral"
+            title="Skip this exercise"
+            detail={isLastExercise ? 'This ends the workout.' : `${counted(setsLeft, 'set')} left`}
+            onPress={() => apply(skipExercise(exercise.id))}
+          />
+        )}
+      </RowGroup>
     </Sheet>
   );
 }

@@ -9,7 +9,6 @@ import { swapExercise, type SwapOption } from '@/domain/plan/swap';
 import { act } from '@/store/training';
 
 import { CueCard } from '../CueCard';
-import { GuardedButtons } from './GuardedButtons';
 
 interface Props {
   exercise: Exercise;
@@ -33,7 +32,7 @@ export function SwapSheet({ exercise, options, onClose }: Props) {
   };
 
   const footer = chosen && (
-    <GuardedButtons>
+    <>
       <Button title="Just today" onPress={() => swap(chosen.exercise, 'today')} />
       {chosen.fitsBlock && (
         <Button
@@ -43,7 +42,7 @@ export function SwapSheet({ exercise, options, onClose }: Props) {
         />
       )}
       <Button title="Pick another" kind="quiet" onPress={() => setChosen(null)} />
-    </GuardedButtons>
+    </>
   );
 
   return (

@@ -55,7 +55,7 @@ test.each([
   ['a raw copy', rawCopyText({}), 'rawCopy'],
   ['a stray comma', text.replace('"archive":[', '"archive":[,'), 'garbled'],
   ['two exports', text + text, 'garbled'],
-  ['a newer format', '{"app":"adaptive-workout-plan","version":2,"other":[]}', 'newer'],
+  ['a newer format', '{"app":"adaptive-workout-plan","version":3,"other":[]}', 'newer'],
   ['over 50 MB', Buffer.alloc(MAX_FILE_BYTES + 1), 'tooLarge'],
 ])('a file holding %s is refused by its cause', (_, contents, cause) => {
   expect(read(contents)).toEqual({ kind: 'refused', message: REFUSALS[cause] });
@@ -110,10 +110,10 @@ test.each([
   expect(read(JSON.stringify(edited)).message).toContain(cause);
 });
 
-// The fixture stands for the files that users already hold. Once released, it never changes.
-test('a format-1 export restores with every field', () => {
-  const contents = readFileSync(`${__dirname}/format-1.json`);
+// The fixtures stand for the files that users already hold. Once released, they never change.
+test.each([1, 2])('a format-%i export restores with every field', (format) => {
+  const contents = readFileSync(`${__dirname}/format-${format}.json`);
   const { app, version, ...records } = JSON.parse(contents.toString());
-  expect([app, version]).toEqual(['adaptive-workout-plan', 1]);
+  expect([app, version]).toEqual(['adaptive-workout-plan', format]);
   expect(readExport(contents)).toEqual({ kind: 'valid', file: records });
 });

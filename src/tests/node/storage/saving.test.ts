@@ -39,6 +39,14 @@ describe('a save', () => {
     expect((await storedData(disk)).training).toEqual(app.state().training);
   });
 
+  test('records stored in format 1 open whole', async () => {
+    const stored = dataOf(jest.requireActual('./format-1.json'));
+    const disk = diskWith(stored);
+    for (const [key, text] of disk.texts)
+      disk.texts.set(key, JSON.stringify({ ...JSON.parse(text), version: 1 }));
+    expect(await storedData(disk)).toEqual(stored);
+  });
+
   test('a rule that changes nothing writes nothing', async () => {
     const disk = diskWith(data);
     const app = await launch(disk);

@@ -18,7 +18,7 @@ const DAMAGE = [
   ['null', () => 'null', 'damaged'],
   ['of the wrong shape', () => encode({ some: 'thing' }), 'damaged'],
   ['badly packed', () => '{"version":1,"packed":"AAAA////"}', 'damaged'],
-  ['from a newer version', (text) => text.replace('"version":1', '"version":2'), 'newer'],
+  ['from a newer version', (text) => text.replace('"version":2', '"version":3'), 'newer'],
 ];
 
 function damaged(key, damage, disk = diskWith(data)) {

@@ -7,16 +7,18 @@ const DOUBLE_TAP_MS = 450;
  * Lets no touch through for a moment after it appears or `view` changes, so that the second half of
  * a double tap cannot press the button that has just taken the first one's place.
  */
-export function TapGuard({ view = '', style, ...rest }: ViewProps & { view?: string }) {
+export function TapGuard({ view = '', children, ...rest }: ViewProps & { view?: string }) {
   const [guard, setGuard] = useState({ view, open: false });
   if (guard.view !== view) setGuard({ view, open: false });
   useEffect(() => {
     const timeout = setTimeout(() => setGuard({ view, open: true }), DOUBLE_TAP_MS);
     return () => clearTimeout(timeout);
   }, [view]);
-  return <View collapsable={false} style={[style, !guard.open && styles.closed]} {...rest} />;
+  return (
+    <View {...rest}>
+      {children}
+      {/* A cover, not `pointerEvents`, which on iOS could keep a field from taking the keyboard. */}
+      {!guard.open && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
 }
-
-const styles = StyleSheet.create({
-  closed: { pointerEvents: 'none' },
-});
