@@ -19,3 +19,7 @@ export function withReasons(
 /** The entries that a rule added. */
 export const changesSince = (before: Training | null, after: Training): ChangeLog[] =>
   after.changes.slice(before?.block.id === after.block.id ? before.changes.length : 0);
+
+/** The entries of the latest action. */
+export const filedLast = (changes: readonly ChangeLog[]): ChangeLog[] =>
+  changes.filter(({ createdAt }) => createdAt === changes.at(-1)?.createdAt);

@@ -21,7 +21,7 @@ import { capitalise } from '@/domain/common/words';
 import { EMERGENCY_SIGNS, mayBeEmergency, PAIN_ADVICE } from '@/domain/safety/advice';
 import { SEVERITY } from '@/domain/safety/limits';
 import { reportPain, type Pain } from '@/domain/safety/pain';
-import { changesSince } from '@/domain/training/reasons';
+import { changesSince, filedLast } from '@/domain/training/reasons';
 import type { Training } from '@/domain/training/types';
 import { finishWorkout } from '@/domain/workout/lifecycle';
 import { useTraining } from '@/hooks/use-training';
@@ -176,8 +176,8 @@ export function PainSheet({ exerciseIds, sessionId, onClose }: Props) {
     act(reportPain({ ...pain, sessionId }));
     setSaved({ pain, before: training });
   });
-  // They go on to include what the answer to the injury question changes.
-  const changes = saved ? changesSince(saved.before, training) : [];
+  // The answer to the injury question can undo the report's changes, so its own take their place.
+  const changes = saved ? filedLast(changesSince(saved.before, training)) : [];
 
   const footer = saved ? (
     <WaysOn pain={saved.pain} onClose={onClose} />
