@@ -99,10 +99,10 @@ test('pain in the ramp sets is about the lift', async ({ page }) => {
 test('the Pain Sheet says what "Keep my plan" changed', async ({ page }) => {
   await openPlayer(page, logNext(workoutOf()));
   await reportPain(page, 'Knee', 3);
-  await expect(sheet(page)).toContainText(/Back squat leaves/);
+  await expect(sheet(page)).toContainText('Back squat is out of later sessions');
   await button(page, /^Keep my plan/).click();
   await expect(sheet(page)).toContainText('The plan no longer works around your knee.');
-  await expect(sheet(page)).not.toContainText(/Back squat leaves/);
+  await expect(sheet(page)).not.toContainText('Back squat is out of later sessions');
 });
 
 test('chest pain leads with the emergency signs, even when it ends the workout', async ({
