@@ -1,6 +1,3 @@
-// Modules load on first use. This loads with the player, so that the first "Set done" need not wait.
-import 'expo-haptics';
-
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -16,11 +13,13 @@ import {
   type Position,
 } from '@/domain/workout/position';
 import { stageAt } from '@/domain/workout/timer';
+import { useHeadStart } from '@/hooks/use-head-start';
 import { useSubscription } from '@/store/entitlement';
 import { act } from '@/store/training';
 import { draftOf } from '@/store/workout-draft';
 
 import { haptics } from './feedback';
+import { BEFORE_FIRST_SET } from './head-start';
 import { Lifting } from './Lifting';
 import { SetSheets, type OpenSheet } from './sheets/SetSheets';
 import { Standby } from './Standby';
@@ -46,6 +45,7 @@ function phaseNow({ warmedUp }: Workout, session: Session, resting: boolean): Ph
 
 export function RunningWorkout({ training, workout, session, position, sheet, setSheet }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useHeadStart(BEFORE_FIRST_SET);
   const current = useCurrentSet(training, session, position);
   const resting = useResting(workout.rest);
   const upgrading = useSubscription((state) => state.upgradeOpen);
@@ -82,7 +82,8 @@ export function RunningWorkout({ training, workout, session, position, sheet, se
         onOverview={() => setSheet({ kind: 'overview' })}
         onPain={openPain}
       />
-      {!workout.warmedUp && <WarmUp {...shared} />}
+      {/* The tap that ends the warm-up only hides it. It is taken down in idle time. */}
+      <Standby shown={!workout.warmedUp}>{!workout.warmedUp && <WarmUp {...shared} />}</Standby>
       <Standby shown={workout.warmedUp}>
         <Lifting {...shared} rest={workout.rest} resting={resting} open={setSheet} onLog={log} />
       </Standby>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Touch, Txt } from '@/components/ui';
@@ -27,7 +28,9 @@ function SetMark({ state, startsExercise }: MarkProps) {
   return <View style={[styles.set, styles[state], startsExercise && styles.firstSet]} />;
 }
 
-export function TopBar({ session, title, current, onLeave, onOverview, onPain }: Props) {
+export function TopBar(props: Props) {
+  // A logged set's first frame does not wait for it.
+  const { session, title, current, onLeave, onOverview, onPain } = useDeferredValue(props);
   const { items } = session;
   const logged = items.filter(isLogged).length;
   return (
