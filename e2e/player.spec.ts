@@ -3,7 +3,7 @@ import { setsIn, setsOf, workoutOf } from '@/tests/support/workout';
 
 import { button, onboard, openWorkout } from './support/onboard';
 import { playSet, playWorkout, skipWarmUp, typeReps, typeWeight } from './support/play';
-import { centreOf, intoRest, inView, loggedSets, openPlayer } from './support/player';
+import { centreOf, clock, intoRest, inView, loggedSets, openPlayer } from './support/player';
 import { heading } from './support/screens';
 import { storedTraining } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';
@@ -30,7 +30,7 @@ test('acceptance 6: a 90 s rest shows +10 s after 100 s with no ticks', async ({
   await openPlayer(page);
   await button(page, 'Set done').click();
   await intoRest(page, 0);
-  await expect(page.getByTestId('clock')).toHaveText('1:30');
+  await expect(clock(page)).toHaveText('1:30');
   await expect(button(page, /^Next: Back squat, set 2 of 3, 100 kg × 6/)).toBeVisible();
   await expect(inView(page, 'plate')).toHaveText(['25', '10', '5']);
 
@@ -38,6 +38,24 @@ test('acceptance 6: a 90 s rest shows +10 s after 100 s with no ticks', async ({
   await expect(page.getByRole('timer')).toContainText('+10 s');
   await expect(heading(page, 'Set 2 of 3')).toBeVisible();
   await expect(page.getByTestId('announcement')).toHaveText(/^Rest is over/);
+});
+
+test('the clock is seen and heard only during a rest, and the set only outside one', async ({
+  page,
+}) => {
+  const seen = (testId) =>
+    page.getByTestId(testId).evaluate((node) => node.checkVisibility({ opacityProperty: true }));
+  const onStage = async () => ({
+    clock: await seen('clock'),
+    reps: await seen('reps'),
+    timers: await page.getByRole('timer').count(),
+  });
+  await openPlayer(page);
+  await expect.poll(onStage).toEqual({ clock: false, reps: true, timers: 0 });
+  await button(page, 'Set done').click();
+  await expect.poll(onStage).toEqual({ clock: true, reps: false, timers: 1 });
+  await button(page, 'Skip rest').click();
+  await expect.poll(onStage).toEqual({ clock: false, reps: true, timers: 0 });
 });
 
 test('a whole first workout, by accessible names only, ends in its Summary', async ({ page }) => {
@@ -84,7 +102,7 @@ test('a reload after any step resumes in place, with the rest right', async ({ p
     await button(page, 'Set done').click();
     await intoRest(page, 30);
     await page.reload();
-    await expect(page.getByTestId('clock')).toHaveText('1:00');
+    await expect(clock(page)).toHaveText('1:00');
     expect(await loggedSets(page)).toHaveLength(done);
     await button(page, 'Skip rest').click();
     await page.reload();
@@ -105,11 +123,11 @@ test('correcting a set 30 s into 90 leaves 60 s, and ±15 s move the end', async
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(button(page, 'Edit the last set, 100 kg × 4')).toBeVisible();
-  await expect(page.getByTestId('clock')).toHaveText('1:00');
+  await expect(clock(page)).toHaveText('1:00');
   await button(page, 'Rest 15 seconds more').click();
-  await expect(page.getByTestId('clock')).toHaveText('1:15');
+  await expect(clock(page)).toHaveText('1:15');
   await button(page, 'Rest 15 seconds less').dblclick();
-  await expect(page.getByTestId('clock')).toHaveText('0:45');
+  await expect(clock(page)).toHaveText('0:45');
 });
 
 test('bad input names its cause and logs nothing; a decimal comma is fine', async ({ page }) => {
@@ -188,7 +206,7 @@ test('a push-up has no weight, and a plank has seconds, a clock and no volume', 
   await expect(page.getByRole('timer', { name: 'Get ready, 5 seconds left' })).toBeVisible();
   await page.clock.setFixedTime(start + 47_000);
   await page.reload();
-  await expect(page.getByTestId('clock')).toHaveText('0:18');
+  await expect(clock(page)).toHaveText('0:18');
   await expectAccessible(page);
   await button(page, 'Stop timer').click();
   await expect(button(page, 'Seconds, 42')).toBeVisible();

@@ -19,6 +19,9 @@ export async function openPlayer(page: Page, training = workoutOf()) {
 export const inView = (page: Page, testId: 'plate' | 'plates') =>
   page.getByTestId(testId).filter({ visible: true });
 
+/** The running clock, and not the one that waits unseen for the next rest. */
+export const clock = (page: Page) => page.getByRole('timer').getByTestId('clock');
+
 export const loggedSets = async (page: Page) => setsIn(await storedTraining(page)).filter(isLogged);
 
 /** Stops the wall clock this long into the stored rest. No timer fires on the way, as when locked. */

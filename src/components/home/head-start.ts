@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 
 import { ticksAround } from '@/components/progress/axis';
 import { Lifting } from '@/components/workout/Lifting';
-import { RestView } from '@/components/workout/RestView';
+import { RestDetails } from '@/components/workout/RestDetails';
 import { RunningWorkout } from '@/components/workout/RunningWorkout';
 import { WarmUp } from '@/components/workout/WarmUp';
 import { startOf } from '@/domain/progress/series';
@@ -18,7 +18,7 @@ export const BEYOND_HOME = [
   () => [FlashList, Modal],
   () => [Svg, ticksAround],
   () => loadHistory(startOf('recent', contextNow().today)),
-  () => [RunningWorkout, WarmUp, Lifting, RestView],
+  () => [RunningWorkout, WarmUp, Lifting, RestDetails],
   () => [createFormControl(), TextInput],
   () => [Chat, FlatList],
 ];

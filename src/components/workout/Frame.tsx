@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TapGuard } from '@/components/ui';
@@ -25,11 +25,14 @@ interface Props extends FrameView {
 
 /** The player under its top bar: the content, and the buttons at the thumb. */
 export function Frame({ announcement, main, others, covered, ...stage }: Props) {
+  // A tap's first frame does not wait for these.
+  const said = useDeferredValue(announcement);
+  const small = useDeferredValue(others);
   return (
     <TapGuard view={`${stage.view} ${covered}`} style={styles.fill}>
-      <Announce text={announcement} />
+      <Announce text={said} />
       <Stage {...stage} />
-      <Controls view={stage.view} main={main} others={others} />
+      <Controls view={stage.view} main={main} others={small} />
     </TapGuard>
   );
 }

@@ -1,3 +1,6 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet } from 'react-native';
+
 import { catalogue } from '@/data/seed';
 import { swapOptions } from '@/domain/plan/swap';
 import { isLogged } from '@/domain/training/sessions';
@@ -18,13 +21,15 @@ import { editDraft } from '@/store/workout-draft';
 
 import { ExerciseHeading } from './ExerciseHeading';
 import { Frame, type FrameView } from './Frame';
-import { RestView } from './RestView';
+import { RestClock } from './RestClock';
+import { RestDetails } from './RestDetails';
 import { SetNumbers } from './SetNumbers';
 import type { OpenSheet } from './sheets/SetSheets';
 import { Standby } from './Standby';
 import { TimerView } from './TimerView';
 import type { CurrentSet } from './use-current-set';
 import { useStage } from './use-stage';
+import { Veil } from './Veil';
 
 interface Props {
   training: Training;
@@ -53,6 +58,8 @@ export function Lifting({
   const { exercise, position, entry, usual, hold, holdSeconds, edit } = current;
   const { units } = training.profile;
   const holdStage = useStage(hold);
+  // A rest's first frame has only its clock.
+  const restFilledIn = useDeferredValue(resting) && resting;
   const place = `${position.index} ${exercise.id}`;
   const logged = lastLoggedPosition(session);
   const undoable = undoTarget(training, session, catalogue);
@@ -133,20 +140,26 @@ export function Lifting({
         };
   return (
     <Frame {...frame} covered={covered} others={others} onSwipeRight={onUndo}>
-      <Standby shown={!resting}>
-        <ExerciseHeading
-          current={current}
-          rest={resting ? null : rest}
-          onDetails={() => open({ kind: 'details' })}
-        />
-        <SetNumbers {...numbers} onStartHold={start} />
+      <RestClock rest={resting ? rest : null} planned={position.set.restSec} />
+      <Standby shown={!restFilledIn}>
+        <Veil shown={!resting} style={styles.grow}>
+          <ExerciseHeading
+            current={current}
+            rest={resting ? null : rest}
+            onDetails={() => open({ kind: 'details' })}
+          />
+          <SetNumbers {...numbers} onStartHold={start} />
+        </Veil>
       </Standby>
-      <RestView
-        {...numbers}
-        rest={resting ? rest : null}
-        logged={logged}
-        onCorrect={() => logged && open({ kind: 'correct', position: logged })}
-      />
+      <Standby shown={restFilledIn}>
+        <RestDetails
+          {...numbers}
+          logged={logged}
+          onCorrect={() => logged && open({ kind: 'correct', position: logged })}
+        />
+      </Standby>
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

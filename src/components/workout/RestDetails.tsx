@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Touch, Txt } from '@/components/ui';
 import { catalogue } from '@/data/seed';
-import type { Rest } from '@/domain/training/types';
 import { isLoaded } from '@/domain/weight/units';
 import { entryOf } from '@/domain/workout/log';
 import type { Position } from '@/domain/workout/position';
-import { adjustRest, REST_STEP_SECONDS, restSecondsLeft } from '@/domain/workout/rest';
+import { adjustRest, REST_STEP_SECONDS } from '@/domain/workout/rest';
 import {
   describeNext,
   describePosition,
@@ -18,14 +17,10 @@ import { colors, radius, space } from '@/theme';
 
 import { PlateBar } from './PlateBar';
 import { RestHint } from './RestHint';
-import { Ring } from './Ring';
 import { MAX_TEXT_SCALE, useSizes } from './sizes';
-import { Standby } from './Standby';
 import type { CurrentSet } from './use-current-set';
 
 interface Props {
-  /** Null between rests, when the view is on standby. */
-  rest: Rest | null;
   /** The set that the rest follows. */
   logged: Position | null;
   current: CurrentSet;
@@ -95,7 +90,9 @@ function NextSet({ current, onType, onPlates }: Pick<Props, 'current' | 'onType'
   );
 }
 
-function RestDetails({ logged, onCorrect, ...next }: Omit<Props, 'rest'>) {
+/** What goes under the rest's clock. */
+export function RestDetails({ logged, onCorrect, ...next }: Props) {
+  const { aboveRing, ring } = useSizes();
   const result =
     logged &&
     describeSets(
@@ -104,7 +101,7 @@ function RestDetails({ logged, onCorrect, ...next }: Omit<Props, 'rest'>) {
       next.current.profile.units,
     );
   return (
-    <View style={styles.details}>
+    <View style={[styles.details, { marginTop: aboveRing + ring }]}>
       <View style={styles.row}>
         <AdjustButton seconds={-REST_STEP_SECONDS} />
         <Touch label={`Edit the last set, ${result}`} onPress={onCorrect} style={styles.correct}>
@@ -120,27 +117,6 @@ function RestDetails({ logged, onCorrect, ...next }: Omit<Props, 'rest'>) {
       <NextSet {...next} />
       <RestHint />
     </View>
-  );
-}
-
-export function RestView({ rest, ...details }: Props) {
-  const { aboveRing } = useSizes();
-  const shown = rest !== null;
-  return (
-    <>
-      <Standby shown={shown}>
-        <View style={{ paddingTop: aboveRing }}>
-          <Ring
-            caption="Rest"
-            total={rest?.seconds ?? 0}
-            secondsLeftAt={(nowMs) => (rest ? restSecondsLeft(rest, nowMs) : 0)}
-          />
-        </View>
-      </Standby>
-      <Standby shown={shown} nextFrame>
-        <RestDetails {...details} />
-      </Standby>
-    </>
   );
 }
 
